@@ -1,0 +1,6 @@
+import uuid from 'react-native-uuid';
+
+/** Returns a version 4 UUID from Math.random: suitable for identifiers, not for secrets. */
+export function createId(): string {
+  return uuid.v4();
+}

@@ -1,0 +1,30 @@
+export type SqlValue = string | number | null;
+
+/** The subset of expo-sqlite's SQLiteDatabase that the app uses. */
+export interface SqlConnection {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
+}
+
+export interface DatabaseDriver {
+  openConnection(): Promise<SqlConnection>;
+  /** Moves the closed database file, with its WAL files, into an existing directory. */
+  moveFiles(targetDirectoryUri: string): Promise<void>;
+}
+
+export interface SqlExecutor {
+  runStatement(sql: string, parameters?: SqlValue[]): Promise<void>;
+  selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+/** One connection behind one queue: every method waits for the operations before it. */
+export interface Database extends SqlExecutor {
+  /** Connects and migrates. Rejects with DatabaseOpenError, and never modifies an unusable file. */
+  open(): Promise<void>;
+  /** `task` must use its `executor` parameter; calling the Database inside it would deadlock. */
+  runTransaction<Result>(task: (executor: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Moves a database that failed to open, so that the next open() creates an empty one. */
+  moveFiles(targetDirectoryUri: string): Promise<void>;
+}

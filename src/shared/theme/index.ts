@@ -1,0 +1,2 @@
+export * from './tokens';
+export { createThemedStyles, useColors } from './useColors';

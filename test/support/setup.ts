@@ -1,0 +1,21 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configureGlobal } from 'fast-check';
+
+configureGlobal({ seed: 1010 });
+
+// Hermes does not implement Intl.PluralRules.
+delete Intl.PluralRules;
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+// The test renderer has no layout engine, so FlashList is given a viewport and an item size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 130, height: 100 }),
+}));
