@@ -1,0 +1,29 @@
+import { createWordKeys } from './searchKeys';
+
+const MUNICIPAL_WORDS = new Set('shi ku cho machi mura son city ward town village'.split(' '));
+
+/** Words that people add to a name, but that the data may write in kanji or omit. */
+const GENERIC_WORDS = new Set([
+  ...MUNICIPAL_WORDS,
+  ...'ken fu to prefecture japan onsen sento no yu hot spring springs'.split(' '),
+]);
+
+interface CityTerms {
+  /** Search keys that a place must all match. */
+  terms: string[];
+  /** True for 別府市, Beppu-shi and Beppu City. */
+  hasMunicipalSuffix: boolean;
+}
+
+export function parseCityText(text: string): CityTerms {
+  const words = createWordKeys(text);
+  const specificWords = words
+    .map((word) => word.replace(/(温泉|おんせん)$/, ''))
+    .filter((word) => word !== '' && !GENERIC_WORDS.has(word));
+  const lastWord = words.at(-1) ?? '';
+
+  return {
+    terms: specificWords.length > 0 ? specificWords : words,
+    hasMunicipalSuffix: MUNICIPAL_WORDS.has(lastWord) || /[市区町村郡]$/.test(lastWord),
+  };
+}

@@ -1,0 +1,42 @@
+import { toRomaji } from 'wanakana';
+
+import { normalizeSearchText } from '../../../src/shared/utils/normalizeSearchText';
+
+const WORD_SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}'’]+/u;
+const PHONETIC_WORD_PATTERN = /[ぁ-ゖー]+|[ァ-ヶー]+|[a-zÀ-ž][a-zÀ-ž\d'’]*/gi;
+
+/**
+ * Extends normalizeSearchText with the variants of Japanese place names: punctuation, ヶ against
+ * ケ, long vowels (Kōbe, Koube, Kohbe, Kobe) and the syllabic n (Shimbashi, Shinbashi).
+ */
+export function createSearchKey(text: string): string {
+  return normalizeSearchText(text)
+    .replace(/[^\p{L}\p{N}]|ー/gu, '')
+    .replace(/ゖ/g, 'け')
+    .replace(/o[ouh]+/g, 'o')
+    .replace(/uu/g, 'u')
+    .replace(/m(?=[bmp])/g, 'n');
+}
+
+export function createWordKeys(text: string): string[] {
+  return text.split(WORD_SEPARATOR_PATTERN).map(createSearchKey).filter(Boolean);
+}
+
+/** Returns keys in Latin letters for each kana or Latin word of `text`, and for all of them joined. */
+export function createLatinKeys(text: string): string[] {
+  const words = (text.match(PHONETIC_WORD_PATTERN) ?? []).map((word) => toRomaji(word));
+  return [...words, words.join('')].map(createSearchKey).filter(Boolean);
+}
+
+/** Joins keys into one text, in which a space precedes each key. */
+export function joinSearchKeys(keys: string[]): string {
+  return ['', ...new Set(keys)].join(' ');
+}
+
+/**
+ * Returns the substring to find in joined keys. A Latin key matches only at the start of a word,
+ * so that "Usa" does not find Kusatsu. Japanese has no word boundaries and matches anywhere.
+ */
+export function createSubstring(key: string): string {
+  return /^[a-z]+$/.test(key) ? ` ${key}` : key;
+}
