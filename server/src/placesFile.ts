@@ -9,7 +9,7 @@ const storedPlaceSchema = placeSchema.omit({ distanceM: true }).extend({
   prefectureCode: prefectureCodeSchema,
   /** The divisions below the prefecture, largest first: ["神戸市", "北区"] or ["別府市"]. */
   municipality: z.array(z.string().min(1)).min(1),
-  /** Readings, translations and former names. They are searched but not returned. */
+  /** Readings, translations, former names and the resort. They are searched but not returned. */
   alternateNames: z.array(z.string()).optional(),
 });
 

@@ -1,8 +1,6 @@
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
-
+import { createNearSearch } from './createNearSearch';
 import { createPrefectureSearch } from './createPrefectureSearch';
-import { type Coordinate, PREFECTURE_COUNT } from '../../../src/lib/geo';
+import { PREFECTURE_COUNT } from '../../../src/lib/geo';
 import {
   MAX_RESULT_COUNT,
   NEAR_RADIUS_KM,
@@ -10,8 +8,6 @@ import {
   type RegionQuery,
 } from '../../../src/lib/placeSearch/contract';
 import type { StoredPlace } from '../placesFile';
-
-const KD_TREE_NODE_SIZE = 16;
 
 export interface PlaceIndex {
   searchNear(query: NearQuery): StoredPlace[];
@@ -34,19 +30,9 @@ export function createPlaceIndex(places: StoredPlace[]): PlaceIndex {
   );
 
   return {
-    searchNear: (query) => nearSearches[query.kind ?? 'all'](query),
+    searchNear: (query) =>
+      nearSearches[query.kind ?? 'all'](query, NEAR_RADIUS_KM, MAX_RESULT_COUNT),
     searchRegion: ({ prefectureCode, city, kind }) =>
       prefectureSearches[prefectureCode - 1]?.(city, kind) ?? [],
   };
-}
-
-function createNearSearch(places: StoredPlace[]): (origin: Coordinate) => StoredPlace[] {
-  const tree = new KDBush(places.length, KD_TREE_NODE_SIZE);
-  for (const place of places) tree.add(place.lng, place.lat);
-  tree.finish();
-
-  return ({ lat, lng }) =>
-    around(tree, lng, lat, MAX_RESULT_COUNT, NEAR_RADIUS_KM)
-      .map((placeIndex) => places[placeIndex])
-      .filter((place) => place !== undefined);
 }

@@ -54,8 +54,9 @@ export function createPrefectureSearch(
     if (namesMunicipality && hasMunicipalSuffix) return entries.filter(isInNamedMunicipality);
 
     // "Oita" alone is the city. In "Beppu, Oita" it is the prefecture, which every entry matches.
+    const isCityName = namesMunicipality || (hasMunicipalSuffix && terms.length === 1);
     const substrings = terms
-      .filter((term) => namesMunicipality || !prefectureKeys.includes(term))
+      .filter((term) => isCityName || !prefectureKeys.includes(term))
       .map(createSubstring);
     const cityKey = createSearchKey(city);
     const getRank = (entry: Entry): number => {

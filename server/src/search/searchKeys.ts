@@ -14,7 +14,7 @@ export function createSearchKey(text: string): string {
     .replace(/[^\p{L}\p{N}]|ー/gu, '')
     .replace(/ゖ/g, 'け')
     .replace(/o[ouh]+/g, 'o')
-    .replace(/uu/g, 'u')
+    .replace(/([iu])\1+/g, '$1')
     .replace(/m(?=[bmp])/g, 'n');
 }
 
@@ -22,9 +22,11 @@ export function createWordKeys(text: string): string[] {
   return text.split(WORD_SEPARATOR_PATTERN).map(createSearchKey).filter(Boolean);
 }
 
-/** Returns keys in Latin letters for each kana or Latin word of `text`, and for all of them joined. */
+/** Returns a Latin key for each kana or Latin word of `text`, and one for all of them joined. */
 export function createLatinKeys(text: string): string[] {
-  const words = (text.match(PHONETIC_WORD_PATTERN) ?? []).map((word) => toRomaji(word));
+  const words = (text.replace(/温泉/g, ' onsen ').match(PHONETIC_WORD_PATTERN) ?? []).map((word) =>
+    toRomaji(word),
+  );
   return [...words, words.join('')].map(createSearchKey).filter(Boolean);
 }
 

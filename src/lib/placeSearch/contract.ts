@@ -27,7 +27,7 @@ export const searchResponseSchema = z.object({
 });
 
 // z.coerce.number() would read an empty parameter as 0.
-const numberParameterSchema = z.string('Required').trim().min(1, 'Required').transform(Number);
+const numberParameterSchema = z.string('Expected one number').trim().min(1).transform(Number);
 
 const kindParameterSchema = z.preprocess(
   (kind) => (kind === '' ? undefined : kind),
