@@ -1,12 +1,24 @@
-import { BEST_SPEED, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
+import { Platform } from 'react-native';
+import {
+  BEST_SPEED,
+  listContents,
+  NO_COMPRESSION,
+  subscribe,
+  unzip,
+  zip,
+} from 'react-native-zip-archive';
 
 import type { ZipArchive } from '@/lib/dependencies';
 
 import { toFilePath } from './fileUri';
 
+// Deflating JPEG data is slow and saves nothing. At level 0, however, iOS writes stored entries
+// with a data descriptor, which streaming zip readers cannot extract.
+const COMPRESSION_LEVEL = Platform.OS === 'android' ? NO_COMPRESSION : BEST_SPEED;
+
 export const zipArchive: ZipArchive = {
   async createArchive(sourceUris, targetUri) {
-    await zip(sourceUris.map(toFilePath), toFilePath(targetUri), BEST_SPEED);
+    await zip(sourceUris.map(toFilePath), toFilePath(targetUri), COMPRESSION_LEVEL);
   },
 
   async listEntries(archiveUri) {
