@@ -19,3 +19,32 @@ export interface GeoBounds {
   east: number;
   north: number;
 }
+
+/** Leaves room for a marker at the edge. */
+const BOUNDS_MARGIN_FACTOR = 1.2;
+
+/** Returns bounds around `coordinates`, with a margin and at least `minSpanDegrees` on each side. */
+export function getEnclosingBounds(
+  coordinates: readonly Coordinate[],
+  minSpanDegrees: number,
+): GeoBounds {
+  const [west, east] = getPaddedRange(
+    coordinates.map(({ lng }) => lng),
+    minSpanDegrees,
+    180,
+  );
+  const [south, north] = getPaddedRange(
+    coordinates.map(({ lat }) => lat),
+    minSpanDegrees,
+    90,
+  );
+  return { west, south, east, north };
+}
+
+function getPaddedRange(values: number[], minSpan: number, limit: number): [number, number] {
+  const min = values.reduce((left, right) => Math.min(left, right));
+  const max = values.reduce((left, right) => Math.max(left, right));
+  const halfSpan = Math.max((max - min) * BOUNDS_MARGIN_FACTOR, minSpan) / 2;
+  const center = (min + max) / 2;
+  return [Math.max(-limit, center - halfSpan), Math.min(limit, center + halfSpan)];
+}

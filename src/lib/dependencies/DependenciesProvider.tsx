@@ -1,11 +1,11 @@
 import { type ComponentType, createContext, type ReactElement, type ReactNode, use } from 'react';
 
-import type { Database } from '../database/types';
-import type { PlaceSearch } from '../placeSearch/contract';
 import type { DialogService, KeyValueStore, LocationProvider, NetworkMonitor } from './device';
 import type { DocumentPicker, FileSystem, ShareSheet, ZipArchive } from './files';
 import type { CaptureView, ImagePicker, ImageResizer } from './images';
 import type { BaseMapProps, DatePickerProps } from './views';
+import type { Database } from '../database/types';
+import type { PlaceSearch } from '../placeSearch/contract';
 
 /** Everything that reaches native code or the network. An entry point builds it. */
 export interface AppDependencies {

@@ -5,7 +5,7 @@ export const lightColors = {
   surface: '#FFFBF5',
   surfaceMuted: '#EFE6DA',
   hairline: '#E2D9CB',
-  /** Outline of inputs and other controls; at least 3:1 on background and surface. */
+  /** Outline of buttons and unfilled stars; at least 3:1 on background and surface. */
   controlBorder: '#828E99',
   textPrimary: '#2E4053',
   textSecondary: '#526980',
@@ -14,6 +14,7 @@ export const lightColors = {
   sento: '#2B6290',
   sentoTint: '#DCE8F0',
   error: '#B02A37',
+  rating: '#C4702C',
   sea: '#DCE8EE',
   coastline: '#7E91A3',
   scrim: 'rgba(25, 32, 41, 0.4)',
@@ -40,6 +41,7 @@ export const darkColors: Colors = {
   sento: '#8DBBE3',
   sentoTint: '#233442',
   error: '#F5949B',
+  rating: '#E9A862',
   sea: '#141C26',
   coastline: '#66758A',
   scrim: 'rgba(0, 0, 0, 0.6)',
@@ -55,6 +57,9 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40, page: 20
 export const radii = { sm: 10, md: 14, lg: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+
+/** The padding that lets a list's last item scroll clear of a floating button. */
+export const FLOATING_BUTTON_CLEARANCE = 88;
 
 export const FLOATING_SHADOW = '0 4px 16px rgba(25, 32, 41, 0.16)';
 

@@ -1,9 +1,18 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './tokens';
 
+/** Fixes the colour scheme of a subtree, such as the photo viewer. Null follows the system. */
+export const ColorSchemeOverride = createContext<'light' | 'dark' | null>(null);
+
+function useIsDark(): boolean {
+  const systemScheme = useColorScheme();
+  return (use(ColorSchemeOverride) ?? systemScheme) === 'dark';
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useIsDark() ? darkColors : lightColors;
 }
 
 /** Builds one style sheet for each colour scheme, and returns a hook that selects between them. */
@@ -13,6 +22,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   const lightStyles = StyleSheet.create(buildStyles(lightColors));
   const darkStyles = StyleSheet.create(buildStyles(darkColors));
   return function useStyles(): Styles {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return useIsDark() ? darkStyles : lightStyles;
   };
 }

@@ -1,0 +1,95 @@
+import {
+  keepPreviousData,
+  QueryClient,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { SqlExecutor } from './database/types';
+import { type AppDependencies, useDependencies } from './dependencies';
+
+export const PAGE_SIZE = 48;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Local data changes only through mutations, and is available offline.
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+export function getJournalQueryKey(key: readonly unknown[]): unknown[] {
+  return ['journal', ...key];
+}
+
+type JournalQueryOptions<Data> = Pick<
+  UseQueryOptions<Data>,
+  'enabled' | 'subscribed' | 'gcTime' | 'staleTime' | 'placeholderData'
+>;
+
+/** Reads from the database, and reads again after every useJournalMutation. */
+export function useJournalQuery<Data>(
+  key: readonly unknown[],
+  readData: (executor: SqlExecutor) => Promise<Data>,
+  options?: JournalQueryOptions<NoInfer<Data>>,
+): UseQueryResult<Data> {
+  const { database } = useDependencies();
+  return useQuery<Data>({
+    queryKey: getJournalQueryKey(key),
+    queryFn: () => readData(database),
+    ...options,
+  });
+}
+
+export interface PagedQuery<Row> {
+  query: UseInfiniteQueryResult<Row[]>;
+  loadNextPage: () => void;
+}
+
+/**
+ * Pages by keyset. `readPage` returns up to PAGE_SIZE rows in descending sortKey order, all below
+ * `cursor`, which is null for the first page.
+ */
+export function usePagedJournalQuery<Row extends { sortKey: string }>(
+  key: readonly unknown[],
+  readPage: (executor: SqlExecutor, cursor: string | null) => Promise<Row[]>,
+): PagedQuery<Row> {
+  const { database } = useDependencies();
+  const query = useInfiniteQuery({
+    queryKey: getJournalQueryKey(key),
+    queryFn: ({ pageParam }: { pageParam: string | null }) => readPage(database, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page[PAGE_SIZE - 1]?.sortKey,
+    select: (data) => data.pages.flatMap((page) => page),
+    placeholderData: keepPreviousData,
+  });
+
+  function loadNextPage(): void {
+    // cancelRefetch would discard the refetch that follows a mutation, and keep stale pages.
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { query, loadNextPage };
+}
+
+export function useJournalMutation<Variables = void, Result = void>(
+  writeData: (dependencies: AppDependencies, variables: Variables) => Promise<Result>,
+): UseMutationResult<Result, Error, Variables> {
+  const dependencies = useDependencies();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables: Variables) => writeData(dependencies, variables),
+    onSettled: () => {
+      // Not awaited: the caller does not wait for other screens to reload.
+      void queryClient.invalidateQueries({ queryKey: getJournalQueryKey([]) });
+    },
+  });
+}
