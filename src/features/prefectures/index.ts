@@ -1,0 +1,13 @@
+export { JapanSvg } from './components/JapanSvg';
+export { MiniMap } from './components/MiniMap';
+export { OutlineMap } from './components/OutlineMap';
+export { PinPicker } from './components/PinPicker';
+export { PrefectureField } from './components/PrefectureField';
+export { PrefectureList } from './components/PrefectureList';
+export { PrefectureMap } from './components/PrefectureMap';
+export { VisitTierLegend } from './components/VisitTierLegend';
+export { useTileMap } from './hooks/useTileMap';
+export { findPrefectureCode } from './services/findPrefectureCode';
+export { getPrefectureName } from './services/prefectureNames';
+export { MAX_OUTLINE_ZOOM } from './services/viewport';
+export type { PrefectureVisitCounts } from './types';
