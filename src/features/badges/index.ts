@@ -1,0 +1,2 @@
+export { badgeAwardSchema } from './schema';
+export { addRestoredBadgeAwards, deleteAllBadgeAwards, evaluateBadges, listBadgeAwards } from './services/badgeAwards';

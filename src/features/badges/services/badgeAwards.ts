@@ -1,0 +1,64 @@
+import type { SqlExecutor } from '@/lib/database/types';
+
+import type { BadgeAward, BadgeId, BadgeMetric, BadgeStatus } from '../types';
+import { BADGE_DEFINITIONS } from './badgeDefinitions';
+
+// A sum is null when any operand is, so a chart is completed when the sum of its axes is not.
+const SELECT_METRICS = `
+  SELECT
+    (SELECT count(*) FROM records) AS recordCount,
+    (SELECT count(DISTINCT prefectureCode) FROM records) AS prefectureCount,
+    (SELECT count(*) FROM records WHERE kind = 'sento') AS bathhouseCount,
+    (SELECT count(*) FROM springCharts
+      WHERE silkiness + skinFeel + stimulation + smell + colour + moisture IS NOT NULL
+    ) AS completedChartCount
+`;
+
+export function listBadgeAwards(executor: SqlExecutor): Promise<BadgeAward[]> {
+  return executor.selectRows('SELECT badgeId, earnedAt FROM badgeAwards ORDER BY rowid');
+}
+
+export async function listBadgeStatuses(executor: SqlExecutor): Promise<BadgeStatus[]> {
+  const [metrics] = await executor.selectRows<Record<BadgeMetric, number>>(SELECT_METRICS);
+  const awards = await listBadgeAwards(executor);
+  return BADGE_DEFINITIONS.map((badge) => ({
+    ...badge,
+    progress: Math.min(metrics?.[badge.metric] ?? 0, badge.threshold),
+    earnedAt: awards.find((award) => award.badgeId === badge.id)?.earnedAt ?? null,
+  }));
+}
+
+/** Awards every badge whose threshold is reached. It never revokes one. */
+export async function evaluateBadges(executor: SqlExecutor, earnedAt: string): Promise<void> {
+  for (const badge of await listBadgeStatuses(executor)) {
+    if (badge.earnedAt === null && badge.progress === badge.threshold) {
+      await insertMissingAward(executor, { badgeId: badge.id, earnedAt }, false);
+    }
+  }
+}
+
+/** Adds awards from a backup as already announced. An existing award keeps its date. */
+export async function addRestoredBadgeAwards(executor: SqlExecutor, awards: readonly BadgeAward[]): Promise<void> {
+  for (const award of awards) await insertMissingAward(executor, award, true);
+}
+
+export function deleteAllBadgeAwards(executor: SqlExecutor): Promise<void> {
+  return executor.runStatement('DELETE FROM badgeAwards');
+}
+
+export async function listUnannouncedBadgeIds(executor: SqlExecutor): Promise<BadgeId[]> {
+  const rows = await executor.selectRows<{ badgeId: BadgeId }>('SELECT badgeId FROM badgeAwards WHERE isAnnounced = 0 ORDER BY rowid');
+  return rows.map((row) => row.badgeId);
+}
+
+export function markBadgeAnnounced(executor: SqlExecutor, badgeId: BadgeId): Promise<void> {
+  return executor.runStatement('UPDATE badgeAwards SET isAnnounced = 1 WHERE badgeId = ?', [badgeId]);
+}
+
+function insertMissingAward(executor: SqlExecutor, award: BadgeAward, isAnnounced: boolean): Promise<void> {
+  return executor.runStatement('INSERT OR IGNORE INTO badgeAwards (badgeId, earnedAt, isAnnounced) VALUES (?, ?, ?)', [
+    award.badgeId,
+    award.earnedAt,
+    Number(isAnnounced),
+  ]);
+}

@@ -1,0 +1,3 @@
+export { useSettings } from './hooks/useSettings';
+export { type Settings, settingsSchema } from './schema';
+export { applyLanguage, readSettings, updateSettings } from './services/settingsStore';
