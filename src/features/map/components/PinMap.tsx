@@ -1,0 +1,107 @@
+import List from 'lucide-react-native/icons/list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { MAX_OUTLINE_ZOOM, OutlineMap, useTileMap } from '@/features/prefectures';
+import { RecordListSheet } from '@/features/records';
+import type { MapMarker } from '@/lib/dependencies';
+import { getEnclosingBounds } from '@/lib/geo';
+import { Button, Notice } from '@/shared/components';
+import { useIsOffline } from '@/shared/hooks/useIsOffline';
+import { useColors } from '@/shared/theme';
+
+import { MapButton } from './MapButton';
+import { PinCallout } from './PinCallout';
+import { createPinIndex, MAX_CLUSTER_ZOOM, type PinCluster } from '../services/createPinIndex';
+import type { RecordPin } from '../services/listPins';
+
+const MIN_OPENING_SPAN_DEGREES = 0.3;
+const MIN_CLUSTER_SPAN_DEGREES = 0.003;
+
+export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { width } = useSafeAreaFrame();
+  const isOffline = useIsOffline();
+  const { TileMap, hasTimedOut, handleTilesLoaded, retryTiles } = useTileMap();
+  const MapView = TileMap ?? OutlineMap;
+
+  const [cameraBounds, setCameraBounds] = useState(() =>
+    getEnclosingBounds(pins, MIN_OPENING_SPAN_DEGREES),
+  );
+  const [visibleBounds, setVisibleBounds] = useState(cameraBounds);
+  const [selectedRecordIds, setSelectedRecordIds] = useState<ReadonlySet<string> | null>(null);
+  const [isListOpen, setIsListOpen] = useState(false);
+
+  const pinIndex = useMemo(() => createPinIndex(pins), [pins]);
+  const clusters = pinIndex.listClusters(visibleBounds, width);
+  const selectedPins = selectedRecordIds ? pins.filter((pin) => selectedRecordIds.has(pin.id)) : [];
+
+  function toMarker({ id, coordinate, recordCount, kind, name }: PinCluster): MapMarker {
+    return {
+      id,
+      coordinate,
+      color: colors[kind ?? 'textPrimary'],
+      count: recordCount,
+      accessibilityLabel: [name, t('common.visitCount', { count: recordCount })]
+        .filter(Boolean)
+        .join(', '),
+    };
+  }
+
+  function handlePressMarker(markerId: string): void {
+    const cluster = clusters.find(({ id }) => id === markerId);
+    if (cluster === undefined) return;
+
+    if (cluster.getExpansionZoom() <= (TileMap ? MAX_CLUSTER_ZOOM : MAX_OUTLINE_ZOOM)) {
+      setSelectedRecordIds(null);
+      setCameraBounds(getEnclosingBounds(cluster.listPins(), MIN_CLUSTER_SPAN_DEGREES));
+    } else {
+      setSelectedRecordIds(new Set(cluster.listPins().map((pin) => pin.id)));
+    }
+  }
+
+  return (
+    <>
+      {(TileMap === null || isOffline) && (
+        <Notice
+          message={isOffline ? t('map.offlineNotice') : t('map.unavailableNotice')}
+          style={styles.notice}
+        >
+          {hasTimedOut && !isOffline && (
+            <Button variant="text" label={t('common.retry')} onPress={retryTiles} />
+          )}
+        </Notice>
+      )}
+      <View style={styles.map}>
+        <MapView
+          cameraBounds={cameraBounds}
+          markers={clusters.map(toMarker)}
+          isInteractive
+          onPressMarker={handlePressMarker}
+          onVisibleBoundsChange={setVisibleBounds}
+          onTilesLoaded={handleTilesLoaded}
+        />
+        <MapButton icon={List} label={t('map.showList')} onPress={() => setIsListOpen(true)} />
+        {selectedPins.length > 0 && (
+          <PinCallout pins={selectedPins} onClose={() => setSelectedRecordIds(null)} />
+        )}
+      </View>
+      {isListOpen && (
+        <RecordListSheet
+          title={t('map.allPins')}
+          visitCount={pins.length}
+          filter={{ hasPin: true }}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: 0 },
+  map: { flex: 1 },
+});
