@@ -1,0 +1,4 @@
+import { createNativeDependencies } from '@/adapters/createNativeDependencies';
+import { registerApp } from '@/registerApp';
+
+registerApp(createNativeDependencies);

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RecordEditorScreen } from '@/features/records/screens/RecordEditorScreen';
+
+export default function RepeatVisitRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <RecordEditorScreen source={{ mode: 'repeat', recordId: id }} />;
+}

@@ -1,0 +1,23 @@
+import { getJournalDirectoryUri, getPhotoDirectoryUri } from '@/features/photos';
+import type { StorageDependencies } from '@/features/records';
+import { joinUri } from '@/lib/joinUri';
+
+/** Sets an unreadable database aside with its photos, so that the app can start and restore a backup. */
+export async function moveJournalToRecovery({
+  database,
+  fileSystem,
+}: StorageDependencies): Promise<void> {
+  const directoryName = new Date().toISOString().replace(/[:.]/g, '-');
+  const recoveryUri = joinUri(fileSystem.documentDirectoryUri, 'recovery', directoryName);
+  await fileSystem.createDirectory(recoveryUri);
+  // Photos go first: beside a new, empty database, the start-up clean-up would delete them.
+  await fileSystem.moveDirectory(
+    getJournalDirectoryUri(fileSystem),
+    joinUri(recoveryUri, 'journal'),
+  );
+  await fileSystem.moveDirectory(
+    getPhotoDirectoryUri(fileSystem, 'draft'),
+    joinUri(recoveryUri, 'draft-photos'),
+  );
+  await database.moveFiles(recoveryUri);
+}

@@ -1,0 +1,22 @@
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { loadAsync } from 'expo-font';
+
+import { createPhotoDirectories } from '@/features/photos';
+import { deleteOrphanedPhotoFiles } from '@/features/records';
+import { applyLanguage, readSettings } from '@/features/settings';
+import type { AppDependencies } from '@/lib/dependencies';
+import { logError } from '@/lib/logError';
+import { DISPLAY_FONT_FAMILY } from '@/shared/theme';
+
+/** Resolves when the first screen can be shown. */
+export async function startApp(dependencies: AppDependencies): Promise<void> {
+  const fontLoading = loadAsync({ [DISPLAY_FONT_FAMILY]: Fraunces_600SemiBold }).catch(logError);
+  // The language comes first, because a failure of any later step is shown in it.
+  await applyLanguage((await readSettings(dependencies.keyValueStore)).language);
+  await createPhotoDirectories(dependencies.fileSystem);
+  await dependencies.database.open();
+  await fontLoading;
+
+  // Not awaited. It holds the photo file lock, so an import or a restore waits for it instead.
+  deleteOrphanedPhotoFiles(dependencies).catch(logError);
+}
