@@ -1,10 +1,8 @@
 import { getConnInfo } from '@hono/node-server/conninfo';
-import { zValidator } from '@hono/zod-validator';
 import { type Context, Hono } from 'hono';
 import { routePath } from 'hono/route';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { rateLimiter } from 'hono-rate-limiter';
-import type { z } from 'zod';
 
 import { getClientKey } from './getClientKey';
 import { serializePlaces } from './serializePlaces';
@@ -70,14 +68,17 @@ export function createApp(options: AppOptions): Hono {
     }),
   );
 
-  app.get(SEARCH_PATHS.near, zValidator('query', nearQuerySchema, rejectInvalid), (context) => {
-    const query = context.req.valid('query');
+  app.get(SEARCH_PATHS.near, (context) => {
+    const { data: query, error } = nearQuerySchema.safeParse(context.req.query());
+    if (error) return sendError(context, 400, formatIssues(error.issues));
     return sendPlaces(context, placeIndex.searchNear(query), query);
   });
 
-  app.get(SEARCH_PATHS.region, zValidator('query', regionQuerySchema, rejectInvalid), (context) =>
-    sendPlaces(context, placeIndex.searchRegion(context.req.valid('query'))),
-  );
+  app.get(SEARCH_PATHS.region, (context) => {
+    const { data: query, error } = regionQuerySchema.safeParse(context.req.query());
+    if (error) return sendError(context, 400, formatIssues(error.issues));
+    return sendPlaces(context, placeIndex.searchRegion(query));
+  });
 
   app.notFound((context) => sendError(context, 404, 'Unknown route'));
 
@@ -99,11 +100,4 @@ function sendPlaces(context: Context, places: StoredPlace[], origin?: Coordinate
 
 function sendError(context: Context, status: ContentfulStatusCode, error: string): Response {
   return context.json({ error }, status, { 'Cache-Control': 'no-store' });
-}
-
-function rejectInvalid(
-  result: { success: true } | { success: false; error: z.core.$ZodError },
-  context: Context,
-): Response | undefined {
-  return result.success ? undefined : sendError(context, 400, formatIssues(result.error.issues));
 }

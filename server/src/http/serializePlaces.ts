@@ -4,26 +4,28 @@ import type { Coordinate } from '../../../src/lib/geo';
 import { placeSchema } from '../../../src/lib/placeSearch/contract';
 import type { StoredPlace } from '../placesFile';
 
-/** Serializing 50 places costs more than finding them, so each place is serialized once. */
-const membersByPlace = new WeakMap<StoredPlace, string>();
+/**
+ * Encoding 50 places as UTF-8 JSON costs more than finding them, so each is encoded once. The bytes
+ * are kept as a latin1 string (one character a byte), which concatenates faster than buffers do.
+ */
+const encodedFieldsByPlace = new WeakMap<StoredPlace, string>();
 
-/** Returns the JSON of `{ places }`. With an `origin`, each place has `distanceM`. */
-export function serializePlaces(places: StoredPlace[], origin?: Coordinate): string {
+/** Returns `{ places }` as UTF-8 JSON. With an `origin`, each place has `distanceM`. */
+export function serializePlaces(places: StoredPlace[], origin?: Coordinate): Buffer<ArrayBuffer> {
   const objects = places.map((place) => {
-    const members = getJsonMembers(place);
-    if (!origin) return `{${members}}`;
-    const distanceM = Math.round(distance(origin.lng, origin.lat, place.lng, place.lat) * 1000);
-    return `{${members},"distanceM":${distanceM}}`;
+    if (!origin) return `{${encodeFields(place)}}`;
+    const distanceKm = distance(origin.lng, origin.lat, place.lng, place.lat);
+    return `{${encodeFields(place)},"distanceM":${Math.round(distanceKm * 1000)}}`;
   });
-  return `{"places":[${objects.join(',')}]}`;
+  return Buffer.from(`{"places":[${objects.join(',')}]}`, 'latin1');
 }
 
 /** Returns the JSON of a place's public fields, without the braces. */
-function getJsonMembers(place: StoredPlace): string {
-  let members = membersByPlace.get(place);
-  if (members === undefined) {
-    members = JSON.stringify(placeSchema.parse(place)).slice(1, -1);
-    membersByPlace.set(place, members);
+function encodeFields(place: StoredPlace): string {
+  let fields = encodedFieldsByPlace.get(place);
+  if (fields === undefined) {
+    fields = Buffer.from(JSON.stringify(placeSchema.parse(place)).slice(1, -1)).toString('latin1');
+    encodedFieldsByPlace.set(place, fields);
   }
-  return members;
+  return fields;
 }

@@ -46,11 +46,11 @@ function mergeGroup(group: BathGroup, tags: OsmTags, previousPlaceRefs: Set<stri
   return {
     placeRef,
     name,
-    englishName,
+    englishName: englishName === name ? undefined : englishName,
     address: findLongest(group.map((bath) => formatAddress(bath.tags, municipality))),
     lat,
     lng,
-    kind: findTaggedKind(tags) ?? inferKindFromName(name, municipality),
+    kind: findTaggedKind(tags) ?? inferKindFromName(name, municipality, { lat, lng }),
     prefectureCode: municipality.prefectureCode,
     municipality: municipality.divisions,
     alternateNames: alternateNames.length > 0 ? [...new Set(alternateNames)] : undefined,

@@ -13,7 +13,7 @@ export function formatReport({ baths, dropReasons }: BathSelection, places: Stor
   const nameRuleLines = facilityKindSchema.options.map((kind) => {
     const taggedBaths = baths.filter((bath) => findTaggedKind(bath.tags) === kind);
     const matchingBaths = taggedBaths.filter(
-      (bath) => inferKindFromName(bath.name, bath.municipality) === kind,
+      (bath) => inferKindFromName(bath.name, bath.municipality, bath) === kind,
     );
     return `  ${kind}: ${matchingBaths.length} of ${taggedBaths.length}`;
   });

@@ -1,6 +1,8 @@
+import { findResortNames } from './findResortNames';
 import type { Municipality } from './municipalities';
 import type { OsmTags } from './overpass';
 import type { FacilityKind } from '../../../src/lib/facilityKind';
+import type { Coordinate } from '../../../src/lib/geo';
 import { normalizeSearchText } from '../../../src/shared/utils/normalizeSearchText';
 
 // "thermal" is in neither list: mappers in Japan put it on both kinds.
@@ -39,8 +41,13 @@ export function findTaggedKind(tags: OsmTags): FacilityKind | undefined {
 }
 
 /** The name rule. docs/place-search.md lists these steps in the same order. */
-export function inferKindFromName(name: string, municipality: Municipality): FacilityKind {
+export function inferKindFromName(
+  name: string,
+  municipality: Municipality,
+  position: Coordinate,
+): FacilityKind {
   const { prefectureCode, divisions } = municipality;
+  const isInResort = findResortNames(position).length > 0;
   const isCity = divisions.some((division) => /[市区]$/.test(division));
   const namesSentoAsOnsen =
     (isCity && prefectureCode === OSAKA_PREFECTURE_CODE) ||
@@ -51,10 +58,10 @@ export function inferKindFromName(name: string, municipality: Municipality): Fac
 
   if (NATURAL_SPRING_PATTERN.test(name)) return 'onsen';
   if (ARTIFICIAL_SPRING_PATTERN.test(name)) return 'sento';
-  if (namesSentoAsOnsen && SHORT_ONSEN_NAME_PATTERN.test(name)) return 'sento';
+  if (namesSentoAsOnsen && !isInResort && SHORT_ONSEN_NAME_PATTERN.test(name)) return 'sento';
   if (ONSEN_PATTERN.test(name)) return 'onsen';
   if (SENTO_PATTERN.test(name)) return 'sento';
-  if (RESORT_PATTERN.test(name)) return 'onsen';
+  if (isInResort || RESORT_PATTERN.test(name)) return 'onsen';
   if (isCity && TRADITIONAL_SENTO_PATTERN.test(name)) return 'sento';
   return isMetropolitan || namesSentoAsOnsen ? 'sento' : 'onsen';
 }

@@ -59,7 +59,8 @@ export const boundariesSchema = z
     arcs: z.array(z.unknown()),
     objects: z.record(z.string(), collectionSchema),
   })
-  .transform((topology) => decodeBoundaries(topology as unknown as Topology));
+  .transform((topology) => decodeBoundaries(topology as unknown as Topology))
+  .refine((boundaries) => boundaries.length > 0, 'No geometry has N03_004 and N03_007');
 
 function decodeBoundaries(topology: Topology): Boundary[] {
   return Object.values(topology.objects)

@@ -9,7 +9,7 @@ import {
 } from '../../../src/lib/placeSearch/contract';
 import type { StoredPlace } from '../placesFile';
 
-export interface PlaceIndex {
+interface PlaceIndex {
   searchNear(query: NearQuery): StoredPlace[];
   searchRegion(query: RegionQuery): StoredPlace[];
 }

@@ -5,7 +5,7 @@ import { createLatinKeys, createSearchKey } from './searchKeys';
 const NAME_SUFFIX_PATTERN = /[都府県市区町村郡]$/;
 const READING_SUFFIX_PATTERN = /(と|ふ|けん|し|く|まち|ちょう|むら|そん)$/;
 
-type Prefecture = (typeof allCodes)[number];
+export type Prefecture = (typeof allCodes)[number];
 
 export function getPrefecture(prefectureCode: number): Prefecture {
   const prefecture = allCodes[prefectureCode - 1];

@@ -13,7 +13,7 @@ export function createSearchKey(text: string): string {
   return normalizeSearchText(text)
     .replace(/[^\p{L}\p{N}]|ー/gu, '')
     .replace(/ゖ/g, 'け')
-    .replace(/o[ouh]+/g, 'o')
+    .replace(/o[ou]*h?/g, 'o')
     .replace(/([iu])\1+/g, '$1')
     .replace(/m(?=[bmp])/g, 'n');
 }
@@ -30,15 +30,10 @@ export function createLatinKeys(text: string): string[] {
   return [...words, words.join('')].map(createSearchKey).filter(Boolean);
 }
 
-/** Joins keys into one text, in which a space precedes each key. */
-export function joinSearchKeys(keys: string[]): string {
-  return ['', ...new Set(keys)].join(' ');
-}
-
 /**
- * Returns the substring to find in joined keys. A Latin key matches only at the start of a word,
- * so that "Usa" does not find Kusatsu. Japanese has no word boundaries and matches anywhere.
+ * Keys are in lower case, so a capital marks the start of a Latin word: "Usa" is not a substring
+ * of "Kusatsu". Japanese has neither case nor word boundaries, and matches anywhere.
  */
-export function createSubstring(key: string): string {
-  return /^[a-z]+$/.test(key) ? ` ${key}` : key;
+export function markWordStart(key: string): string {
+  return key.charAt(0).toUpperCase() + key.slice(1);
 }

@@ -27,17 +27,18 @@ export const searchResponseSchema = z.object({
 });
 
 // z.coerce.number() would read an empty parameter as 0.
-const numberParameterSchema = z.string('Expected one number').trim().min(1).transform(Number);
+const numberParameterSchema = z.string('Required').trim().min(1, 'Required').transform(Number);
 
-const kindParameterSchema = z.preprocess(
-  (kind) => (kind === '' ? undefined : kind),
-  facilityKindSchema.optional(),
-);
+const kindParameterSchema = z
+  .string()
+  .transform((kind) => kind || undefined)
+  .pipe(facilityKindSchema.optional())
+  .optional();
 
 export const nearQuerySchema = z.object({
   lat: numberParameterSchema.pipe(coordinateSchema.shape.lat),
   lng: numberParameterSchema.pipe(coordinateSchema.shape.lng),
-  kind: kindParameterSchema.optional(),
+  kind: kindParameterSchema,
 });
 
 export type NearQuery = z.infer<typeof nearQuerySchema>;
@@ -45,7 +46,7 @@ export type NearQuery = z.infer<typeof nearQuerySchema>;
 export const regionQuerySchema = z.object({
   prefectureCode: numberParameterSchema.pipe(prefectureCodeSchema),
   city: z.string().max(MAX_CITY_LENGTH).optional(),
-  kind: kindParameterSchema.optional(),
+  kind: kindParameterSchema,
 });
 
 export type RegionQuery = z.infer<typeof regionQuerySchema>;

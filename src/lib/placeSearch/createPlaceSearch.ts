@@ -19,7 +19,7 @@ export type SearchRequest =
   { route: 'near'; query: NearQuery } | { route: 'region'; query: RegionQuery };
 
 /** Delivers one request, and rejects with `PlaceSearchError`. */
-export type SearchTransport = (request: SearchRequest, signal: AbortSignal) => Promise<Place[]>;
+type SearchTransport = (request: SearchRequest, signal: AbortSignal) => Promise<Place[]>;
 
 /** Adds the cache, the timeout, coordinate rounding and distances to a transport. */
 export function createPlaceSearch(sendRequest: SearchTransport): PlaceSearch {
