@@ -5,7 +5,8 @@ import type { badgeAwardSchema } from './schema';
 export type BadgeAward = z.infer<typeof badgeAwardSchema>;
 export type BadgeId = BadgeAward['badgeId'];
 
-export type BadgeMetric = 'recordCount' | 'prefectureCount' | 'completedChartCount' | 'bathhouseCount';
+export type BadgeMetric =
+  'recordCount' | 'prefectureCount' | 'completedChartCount' | 'bathhouseCount';
 
 export interface BadgeDefinition {
   id: BadgeId;

@@ -38,7 +38,10 @@ export async function evaluateBadges(executor: SqlExecutor, earnedAt: string): P
 }
 
 /** Adds awards from a backup as already announced. An existing award keeps its date. */
-export async function addRestoredBadgeAwards(executor: SqlExecutor, awards: readonly BadgeAward[]): Promise<void> {
+export async function addRestoredBadgeAwards(
+  executor: SqlExecutor,
+  awards: readonly BadgeAward[],
+): Promise<void> {
   for (const award of awards) await insertMissingAward(executor, award, true);
 }
 
@@ -46,19 +49,31 @@ export function deleteAllBadgeAwards(executor: SqlExecutor): Promise<void> {
   return executor.runStatement('DELETE FROM badgeAwards');
 }
 
-export async function listUnannouncedBadgeIds(executor: SqlExecutor): Promise<BadgeId[]> {
-  const rows = await executor.selectRows<{ badgeId: BadgeId }>('SELECT badgeId FROM badgeAwards WHERE isAnnounced = 0 ORDER BY rowid');
-  return rows.map((row) => row.badgeId);
+export async function listUnannouncedBadges(executor: SqlExecutor): Promise<BadgeStatus[]> {
+  const rows = await executor.selectRows<{ badgeId: BadgeId }>(
+    'SELECT badgeId FROM badgeAwards WHERE isAnnounced = 0',
+  );
+  // This runs after every journal mutation, so the usual case must not count the records.
+  if (rows.length === 0) return [];
+  const badges = await listBadgeStatuses(executor);
+  return badges.filter((badge) => rows.some((row) => row.badgeId === badge.id));
 }
 
-export function markBadgeAnnounced(executor: SqlExecutor, badgeId: BadgeId): Promise<void> {
-  return executor.runStatement('UPDATE badgeAwards SET isAnnounced = 1 WHERE badgeId = ?', [badgeId]);
+export function markBadgesAnnounced(executor: SqlExecutor, badgeIds: BadgeId[]): Promise<void> {
+  const placeholders = badgeIds.map(() => '?').join(', ');
+  return executor.runStatement(
+    `UPDATE badgeAwards SET isAnnounced = 1 WHERE badgeId IN (${placeholders})`,
+    badgeIds,
+  );
 }
 
-function insertMissingAward(executor: SqlExecutor, award: BadgeAward, isAnnounced: boolean): Promise<void> {
-  return executor.runStatement('INSERT OR IGNORE INTO badgeAwards (badgeId, earnedAt, isAnnounced) VALUES (?, ?, ?)', [
-    award.badgeId,
-    award.earnedAt,
-    Number(isAnnounced),
-  ]);
+function insertMissingAward(
+  executor: SqlExecutor,
+  award: BadgeAward,
+  isAnnounced: boolean,
+): Promise<void> {
+  return executor.runStatement(
+    'INSERT OR IGNORE INTO badgeAwards (badgeId, earnedAt, isAnnounced) VALUES (?, ?, ?)',
+    [award.badgeId, award.earnedAt, Number(isAnnounced)],
+  );
 }

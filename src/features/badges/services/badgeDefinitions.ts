@@ -1,5 +1,6 @@
-import type { BadgeDefinition } from '../types';
+import type { BadgeDefinition, BadgeStatus } from '../types';
 
+/** In display order. Badges of one metric are in ascending threshold order. */
 export const BADGE_DEFINITIONS: readonly BadgeDefinition[] = [
   { id: 'first_record', metric: 'recordCount', threshold: 1 },
   { id: 'records_10', metric: 'recordCount', threshold: 10 },
@@ -11,3 +12,11 @@ export const BADGE_DEFINITIONS: readonly BadgeDefinition[] = [
   { id: 'first_chart', metric: 'completedChartCount', threshold: 1 },
   { id: 'bathhouses_10', metric: 'bathhouseCount', threshold: 10 },
 ];
+
+/** Returns the first locked badge of each metric. */
+export function selectNextBadges(badges: readonly BadgeStatus[]): BadgeStatus[] {
+  const lockedBadges = badges.filter((badge) => badge.earnedAt === null);
+  return lockedBadges.filter(
+    (badge) => badge === lockedBadges.find(({ metric }) => metric === badge.metric),
+  );
+}
