@@ -30,7 +30,7 @@ const HAND_PATHS = {
   },
 };
 
-interface ArmProps {
+export interface ArmProps {
   side: keyof typeof SHOULDERS;
   elbow: Point;
   wrist: Point;

@@ -3,7 +3,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { Arm, ShortSleeve } from '../figure/Arm';
 import { Head } from '../figure/Head';
-import { TrouserLegs } from '../figure/legs';
+import { ReachingWoman } from '../figure/ReachingWoman';
 import { ShirtTorso } from '../figure/torsos';
 import { palette } from '../palette';
 import { FloorShadow, Grid, PlasterRoom } from '../parts/rooms';
@@ -33,17 +33,10 @@ export function PaymentScene(): ReactElement {
 
       <FloorShadow x={112} y={207} width={60} />
       <Positioned x={108} y={78}>
-        <TrouserLegs />
-        <ShirtTorso color={palette.leaf} />
-        <Head hairStyle="bob" hairColor={palette.hairBrown} />
-        <Circle cx={55} cy={15} r={8} fill={palette.yellow} />
-        <Glyph character="¥" x={55} y={15} scale={0.42} />
-        <Arm side="far" elbow={[23, 34]} wrist={[42, 24]} hand="closed">
-          <ShortSleeve color={palette.leaf} />
-        </Arm>
-        <Arm side="near" elbow={[-21, 35]} wrist={[-22, 57]}>
-          <ShortSleeve color={palette.leaf} />
-        </Arm>
+        <ReachingWoman elbow={[23, 34]} wrist={[42, 24]} hand="closed">
+          <Circle cx={55} cy={15} r={8} fill={palette.yellow} />
+          <Glyph character="¥" x={55} y={15} scale={0.42} />
+        </ReachingWoman>
       </Positioned>
     </>
   );

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { Ellipse, Path, Rect } from 'react-native-svg';
 
-import { Arm, ShortSleeve } from '../figure/Arm';
-import { Head } from '../figure/Head';
-import { TrouserLegs } from '../figure/legs';
-import { ShirtTorso } from '../figure/torsos';
+import { ReachingWoman } from '../figure/ReachingWoman';
 import { palette } from '../palette';
 import { Background, Band, Grid } from '../parts/rooms';
 import { NoPhotographySigns, Phone } from '../parts/signs';
@@ -30,16 +27,9 @@ export function PhoneLockerScene(): ReactElement {
       <OpenLocker />
 
       <Positioned x={124} y={128} scale={1.35}>
-        <TrouserLegs />
-        <ShirtTorso color={palette.leaf} />
-        <Head hairStyle="bob" hairColor={palette.hairBrown} tiltDegrees={3} />
-        <Phone x={63} y={-4} scale={0.66} rotationDegrees={18} />
-        <Arm side="far" elbow={[35, 25]} wrist={[54, 13]}>
-          <ShortSleeve color={palette.leaf} />
-        </Arm>
-        <Arm side="near" elbow={[-21, 35]} wrist={[-22, 56]}>
-          <ShortSleeve color={palette.leaf} />
-        </Arm>
+        <ReachingWoman elbow={[35, 25]} wrist={[54, 13]}>
+          <Phone x={63} y={-4} scale={0.66} rotationDegrees={18} />
+        </ReachingWoman>
       </Positioned>
     </>
   );

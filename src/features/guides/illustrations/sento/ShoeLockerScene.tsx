@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
-import { Arm, ShortSleeve } from '../figure/Arm';
-import { Head } from '../figure/Head';
-import { TrouserLegs } from '../figure/legs';
-import { ShirtTorso } from '../figure/torsos';
+import { ReachingWoman } from '../figure/ReachingWoman';
 import { palette } from '../palette';
 import { FloorShadow, PlasterRoom } from '../parts/rooms';
 import { CurtainedDoorway } from '../parts/signs';
@@ -30,17 +27,10 @@ export function ShoeLockerScene(): ReactElement {
 
       <FloorShadow x={130} y={205} width={60} />
       <Positioned x={126} y={76}>
-        <TrouserLegs />
-        <ShirtTorso color={palette.leaf} />
-        <Head hairStyle="bob" hairColor={palette.hairBrown} tiltDegrees={4} />
-        <Sneaker x={70} y={11} />
-        <Sneaker x={62} y={19} />
-        <Arm side="far" elbow={[30, 29]} wrist={[51, 24]}>
-          <ShortSleeve color={palette.leaf} />
-        </Arm>
-        <Arm side="near" elbow={[-21, 35]} wrist={[-22, 57]}>
-          <ShortSleeve color={palette.leaf} />
-        </Arm>
+        <ReachingWoman elbow={[30, 29]} wrist={[51, 24]}>
+          <Sneaker x={70} y={11} />
+          <Sneaker x={62} y={19} />
+        </ReachingWoman>
       </Positioned>
     </>
   );
