@@ -1,0 +1,62 @@
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { AppText, BottomBar, ScrollScreen } from '@/shared/components';
+import { spacing } from '@/shared/theme';
+
+import type { Progress } from '../types';
+import { OperationProgress } from './OperationProgress';
+
+interface BackupPageProps {
+  drawing?: ReactElement;
+  title: string;
+  message?: string;
+  /** The buttons of the bottom bar. */
+  actions: ReactNode;
+  /** Shown instead of `actions` while an operation is running. */
+  progress?: Progress | null;
+  children?: ReactNode;
+}
+
+/** The layout of every stage of the Backup and Restore screens. */
+export function BackupPage({
+  drawing,
+  title,
+  message,
+  actions,
+  progress,
+  children,
+}: BackupPageProps): ReactElement {
+  // Stages replace each other without navigation, which a screen reader would not notice. A layout
+  // effect runs before the announcement of an error Notice, and so does not interrupt it.
+  useLayoutEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <>
+      <ScrollScreen>
+        <View style={styles.header}>
+          {drawing}
+          <AppText role="heading" variant="title" style={[styles.text, styles.title]}>
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText color="textSecondary" style={styles.text}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.content}>{children}</View>
+      </ScrollScreen>
+      <BottomBar>{progress ? <OperationProgress progress={progress} /> : actions}</BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.lg },
+  title: { marginTop: spacing.sm },
+  text: { textAlign: 'center' },
+  content: { gap: spacing.lg, marginTop: spacing.xl },
+});
