@@ -9,9 +9,9 @@ import type { BadgeStatus } from '../types';
 import { BadgeStamp } from './BadgeStamp';
 
 const MAX_COLUMN_COUNT = 3;
-const MAX_STAMP_SIZE = 108;
+const MAX_STAMP_SIZE = 100;
 /** Fits the longest word of any caption at a fontScale of 1. */
-const MIN_CELL_WIDTH = 80;
+const MIN_CELL_WIDTH = 84;
 
 interface BadgeGridProps {
   badges: readonly BadgeStatus[];
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: spacing.page,
   },
-  cell: { alignItems: 'center' },
+  cell: { alignItems: 'center', paddingHorizontal: spacing.xs },
   name: { marginTop: spacing.sm, textAlign: 'center' },
   status: { textAlign: 'center' },
 });

@@ -31,7 +31,7 @@ export function BadgeStamp({ badge, size, isLocked = false }: BadgeStampProps): 
 
   return (
     <Svg width={size} height={size} viewBox="0 0 200 200" aria-hidden>
-      <G fill="none" opacity={isLocked ? 0.55 : 1}>
+      <G fill="none" opacity={isLocked ? 0.65 : 1}>
         <G stroke={foregroundColor} strokeWidth={2.8} strokeLinecap="round" strokeLinejoin="round">
           <Circle cx={100} cy={100} r={96} fill={backgroundColor} strokeWidth={4.5} />
           <Circle cx={100} cy={100} r={86} strokeWidth={1.8} strokeDasharray={[4, 5]} />
