@@ -20,7 +20,7 @@ export function FormField({ label, hint, errorMessage, children }: FormFieldProp
       </AppText>
       {children}
       {hint !== undefined && (
-        <AppText aria-live="polite" variant="label" color="onsen">
+        <AppText aria-live="polite" variant="label">
           {hint}
         </AppText>
       )}

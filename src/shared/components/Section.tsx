@@ -21,6 +21,18 @@ export function Section({ title, children }: SectionProps): ReactElement {
   );
 }
 
+/** A Section of ListRows. The last row's hairline is clipped, since the next Section has its own. */
+export function RowSection({ title, children }: SectionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Section title={title}>
+      <View style={styles.rowFrame}>
+        <View style={styles.rows}>{children}</View>
+      </View>
+    </Section>
+  );
+}
+
 /** The small heading above a group of rows. */
 export function SectionLabel({ title }: { title: string }): ReactElement {
   return (
@@ -38,5 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
+  rowFrame: { marginVertical: -spacing.md, overflow: 'hidden' },
+  rows: { marginBottom: -1 },
   label: { paddingTop: spacing.page, paddingBottom: spacing.xs },
 }));
