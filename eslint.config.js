@@ -1,7 +1,7 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 const i18next = require('eslint-plugin-i18next');
-const { defineConfig } = require('eslint/config');
 
 /** A feature may import only features in a later layer, and only through their index.ts. */
 const FEATURE_LAYERS = [
@@ -48,7 +48,6 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { zones: [...featureZones, ...directoryZones] }],
       'import/order': [
         'error',
         {
@@ -64,6 +63,7 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
+      'import/no-restricted-paths': ['error', { zones: [...featureZones, ...directoryZones] }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',

@@ -4,17 +4,17 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { type AppDependencies, DependenciesProvider } from '@/lib/dependencies';
+import { routeContext } from '@/routeContext';
 
 export function registerApp(createDependencies: () => AppDependencies): void {
   // StartupGate hides the splash screen once the database is open.
   void preventAutoHideAsync();
   const dependencies = createDependencies();
-  const routes = require.context('./app');
 
   registerRootComponent(function App(): ReactElement {
     return (
       <DependenciesProvider dependencies={dependencies}>
-        <ExpoRoot context={routes} />
+        <ExpoRoot context={routeContext} />
       </DependenciesProvider>
     );
   });

@@ -28,7 +28,10 @@ export function createSqlJsDriver(
     abandonTransaction: () => sqlite.exec('SAVEPOINT abandoned; ROLLBACK'),
     openConnection: async () => createConnection(sqlite),
     moveFiles: async (targetDirectoryUri) => {
-      fileSystem.writeBytes(joinUri(targetDirectoryUri, DATABASE_FILE_NAME), sqlite.export());
+      fileSystem.writeBytes(
+        joinUri(targetDirectoryUri, DATABASE_FILE_NAME),
+        initialBytes ?? new Uint8Array(),
+      );
       sqlite = new sqlJs.Database();
     },
   };

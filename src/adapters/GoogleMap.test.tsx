@@ -68,10 +68,18 @@ describe('camera', () => {
     expect(fitToCoordinates).toHaveBeenCalledWith(expectedCorners, { animated: true });
   });
 
-  test('ignores a new cameraBounds object with equal values', () => {
+  test('fits a new cameraBounds object with equal values', () => {
     renderReadyMap();
 
     screen.rerender(buildMap({ cameraBounds: { ...KYUSHU_BOUNDS } }));
+
+    expect(fitToCoordinates).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays still while cameraBounds is the same object', () => {
+    renderReadyMap();
+
+    screen.rerender(buildMap({ markers: [buildMarker('a')] }));
 
     expect(fitToCoordinates).not.toHaveBeenCalled();
   });

@@ -4,6 +4,7 @@ import MapView, { type MapPressEvent, PROVIDER_GOOGLE, type Region } from 'react
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { BaseMapProps } from '@/lib/dependencies';
+import type { GeoBounds } from '@/lib/geo';
 
 import { toBounds, toCoordinate, toRegion } from './geoConversions';
 import { GoogleMapMarker } from './GoogleMapMarker';
@@ -18,7 +19,6 @@ export function GoogleMap({
   onVisibleBoundsChange,
   onTilesLoaded,
 }: BaseMapProps): ReactElement {
-  const { west, south, east, north } = cameraBounds;
   const mapRef = useRef<MapView>(null);
   const isAnimated = !useReducedMotion() && isInteractive;
 
@@ -30,20 +30,19 @@ export function GoogleMap({
   const hasBeenReady = readyMapKey !== null;
 
   // A remounted map opens where the camera last rested, unless cameraBounds changed since then.
-  const boundsKey = [west, south, east, north].join();
-  const [lastCamera, setLastCamera] = useState<{ boundsKey: string; region: Region }>();
+  const [lastCamera, setLastCamera] = useState<{ cameraBounds: GeoBounds; region: Region }>();
   const initialRegion =
-    lastCamera?.boundsKey === boundsKey ? lastCamera.region : toRegion(cameraBounds);
+    lastCamera?.cameraBounds === cameraBounds ? lastCamera.region : toRegion(cameraBounds);
 
   // iOS ignores the region prop while the camera moves, as it does after every marker press.
   useEffect(() => {
     if (!hasBeenReady) return;
     const corners = [
-      { latitude: south, longitude: west },
-      { latitude: north, longitude: east },
+      { latitude: cameraBounds.south, longitude: cameraBounds.west },
+      { latitude: cameraBounds.north, longitude: cameraBounds.east },
     ];
     mapRef.current?.fitToCoordinates(corners, { animated: isAnimated });
-  }, [hasBeenReady, isAnimated, west, south, east, north]);
+  }, [hasBeenReady, isAnimated, cameraBounds]);
 
   // Android emits onMapReady again when the user returns to the screen. It then restores markers
   // from a list that has lost some and still holds removed ones, so the map is replaced instead.
@@ -54,7 +53,7 @@ export function GoogleMap({
   }
 
   function handleCameraIdle(region: Region): void {
-    setLastCamera({ boundsKey, region });
+    setLastCamera({ cameraBounds, region });
     onVisibleBoundsChange?.(toBounds(region));
   }
 

@@ -1,21 +1,16 @@
-import { runInThisContext } from 'node:vm';
-
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { NativeDatePicker } from './NativeDatePicker';
+import { setTimeZone } from '../../test/support/setTimeZone';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-
-// Jest gives tests a copy of process.env, on which TZ has no effect.
-const hostEnvironment = runInThisContext('process.env');
-const hostTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const onSelect = jest.fn();
 const onDismiss = jest.fn();
@@ -56,17 +51,13 @@ function confirmDate(changedDate) {
 
 beforeEach(() => jest.clearAllMocks());
 
-afterEach(() => {
-  hostEnvironment.TZ = hostTimeZone;
-});
-
 describe.each([
   ['Asia/Tokyo', '2026-01-15T03:00:00Z'],
   ['America/New_York', '2026-01-15T17:00:00Z'],
   ['Pacific/Kiritimati', '2026-01-14T22:00:00Z'],
 ])('in %s', (timeZone, expectedInstant) => {
   beforeEach(() => {
-    hostEnvironment.TZ = timeZone;
+    setTimeZone(timeZone);
     render(buildPicker());
   });
 

@@ -21,7 +21,7 @@ export interface GeoBounds {
 }
 
 /** Leaves room for a marker at the edge. */
-const BOUNDS_MARGIN_FACTOR = 1.2;
+const BOUNDS_MARGIN_FACTOR = 1.3;
 
 /** Returns bounds around `coordinates`, with a margin and at least `minSpanDegrees` on each side. */
 export function getEnclosingBounds(

@@ -1,7 +1,7 @@
 import { createId } from '@/lib/createId';
 
-import { placesFileSchema } from '../../../server/src/placesFile';
-import samplePlacesFile from '../samplePlaces.json';
+import { createRandomSource } from '../createRandomSource';
+import { generatePlaces } from '../generatePlaces';
 import { PICTURE_THEMES, type PictureName } from './pictures';
 import type { SeedVisit } from './types';
 
@@ -10,36 +10,23 @@ const VISITS_PER_FACILITY = 2;
 const MAX_DAYS_AGO = 3650;
 const MAX_OFFSET_DEGREES = 0.05;
 
-/** Returns the same visits for the same `recordCount`, scattered around the sample places. */
+/** Returns the same visits for the same `recordCount`. */
 export function generateVisits(recordCount: number): SeedVisit[] {
-  // The Park–Miller generator.
-  let randomState = 1010;
-  function drawInteger(count: number): number {
-    randomState = (randomState * 48_271) % 2_147_483_647;
-    return randomState % count;
-  }
-  const drawItem = <Item>(items: readonly Item[]): Item => items[drawInteger(items.length)] as Item;
-  const drawOffset = (): number => (drawInteger(2001) / 1000 - 1) * MAX_OFFSET_DEGREES;
-
-  const { places } = placesFileSchema.parse(samplePlacesFile);
+  const { drawInteger, drawItem } = createRandomSource(1010);
   const pictureNames = Object.keys(PICTURE_THEMES) as PictureName[];
-  const facilities = Array.from(
-    { length: Math.ceil(recordCount / VISITS_PER_FACILITY) },
-    (_, index) => {
-      const { name, kind, address, prefectureCode, lat, lng } = drawItem(places);
-      return {
-        facilityId: createId(),
-        name: `${name} ${index + 1}`,
-        kind,
-        address,
-        prefectureCode,
-        lat: lat + drawOffset(),
-        lng: lng + drawOffset(),
-        tattoo: drawItem(['allowed', 'not_allowed', 'unknown'] as const),
-        priceYen: 50 * drawInteger(30),
-      };
-    },
-  );
+  const places = generatePlaces(Math.ceil(recordCount / VISITS_PER_FACILITY), MAX_OFFSET_DEGREES);
+  const facilities = places.map(({ placeRef, name, kind, address, prefectureCode, lat, lng }) => ({
+    facilityId: createId(),
+    placeRef,
+    name,
+    kind,
+    address,
+    prefectureCode,
+    lat,
+    lng,
+    tattoo: drawItem(['allowed', 'not_allowed', 'unknown'] as const),
+    priceYen: 50 * drawInteger(30),
+  }));
 
   return Array.from({ length: recordCount }, (): SeedVisit => {
     const facility = drawItem(facilities);

@@ -2,7 +2,7 @@ export { EmptyJournal } from './components/EmptyJournal';
 export { RecordCard } from './components/list/RecordCard';
 export { RecordListSheet } from './components/list/RecordListSheet';
 export { useJournalTotals, useRecordSummaries } from './hooks/recordQueryHooks';
-export { bathPresetSchema, bathSchema, journalEntrySchema, visitRecordSchema } from './schema';
+export { journalEntrySchema, visitRecordSchema } from './schema';
 export {
   deleteAllJournalEntries,
   insertJournalEntries,
@@ -10,5 +10,5 @@ export {
 } from './services/entryRows';
 export { finishJournalChange, getLastChangedAt } from './services/journalState';
 export { deleteOrphanedPhotoFiles } from './services/orphanedPhotoFiles';
-export { getJournalTotals } from './services/recordQueries';
+export { getJournalTotals, type JournalTotals } from './services/recordQueries';
 export type { JournalEntry, StorageDependencies, VisitRecord } from './types';

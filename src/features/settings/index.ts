@@ -1,3 +1,4 @@
-export { useSettings } from './hooks/useSettings';
-export { type Settings, settingsSchema } from './schema';
-export { applyLanguage, readSettings, updateSettings } from './services/settingsStore';
+export { useApplyStoredLanguage, useSettings } from './hooks/useSettings';
+export { settingsSchema } from './schema';
+export { applyLanguage } from './services/language';
+export { readSettings, updateSettings } from './services/settingsStore';

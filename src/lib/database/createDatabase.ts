@@ -6,10 +6,12 @@ import { MIGRATIONS } from './migrations';
 import type { Database, DatabaseDriver, SqlConnection, SqlExecutor } from './types';
 
 // synchronous = FULL: files are deleted right after a commit, so a commit must survive power loss.
+// cache_size, in KiB: the default of 2 MB makes a large restore reread its indexes many times.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32000;
   PRAGMA foreign_keys = ON;
 `;
 

@@ -29,9 +29,10 @@ const INITIAL_SCHEMA = `
     tripMemo TEXT,
     innMemo TEXT
   ) STRICT;
+  -- The columns after sortKey let the filters and the statistics read the index alone.
   CREATE INDEX recordsBySortKey ON records (sortKey, kind, tattoo, searchName);
   CREATE INDEX recordsByPrefecture ON records (prefectureCode, sortKey);
-  CREATE INDEX recordsByFacility ON records (facilityId, sortKey);
+  CREATE INDEX recordsByFacility ON records (facilityId, sortKey, rating, priceYen);
   CREATE INDEX recordsByPlaceRef ON records (placeRef, sortKey) WHERE placeRef IS NOT NULL;
 
   CREATE TABLE springCharts (

@@ -12,7 +12,7 @@ export interface MapMarker {
 
 /** The map fills its parent. */
 export interface BaseMapProps {
-  /** Fitted on mount, and again whenever one of its four values changes. */
+  /** Fitted on mount, and again whenever it is a new object. */
   cameraBounds: GeoBounds;
   markers: MapMarker[];
   /** False gives a static picture that ignores touches. Read at mount only. */

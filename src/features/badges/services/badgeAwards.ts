@@ -3,14 +3,20 @@ import type { SqlExecutor } from '@/lib/database/types';
 import type { BadgeAward, BadgeId, BadgeMetric, BadgeStatus } from '../types';
 import { BADGE_DEFINITIONS } from './badgeDefinitions';
 
+/** The filtered counts stop here, so that a save need not scan a large journal. */
+const MAX_THRESHOLD = Math.max(...BADGE_DEFINITIONS.map((badge) => badge.threshold));
+
 // A sum is null when any operand is, so a chart is completed when the sum of its axes is not.
 const SELECT_METRICS = `
   SELECT
     (SELECT count(*) FROM records) AS recordCount,
     (SELECT count(DISTINCT prefectureCode) FROM records) AS prefectureCount,
-    (SELECT count(*) FROM records WHERE kind = 'sento') AS bathhouseCount,
-    (SELECT count(*) FROM springCharts
+    (SELECT count(*) FROM (SELECT 1 FROM records WHERE kind = 'sento' LIMIT ${MAX_THRESHOLD})
+    ) AS bathhouseCount,
+    (SELECT count(*) FROM (
+      SELECT 1 FROM springCharts
       WHERE silkiness + skinFeel + stimulation + smell + colour + moisture IS NOT NULL
+      LIMIT ${MAX_THRESHOLD})
     ) AS completedChartCount
 `;
 

@@ -14,7 +14,12 @@ import { useColors } from '@/shared/theme';
 
 import { MapButton } from './MapButton';
 import { PinCallout } from './PinCallout';
-import { createPinIndex, MAX_CLUSTER_ZOOM, type PinCluster } from '../services/createPinIndex';
+import {
+  canSeparatePins,
+  createPinIndex,
+  MAX_CLUSTER_ZOOM,
+  type PinCluster,
+} from '../services/createPinIndex';
 import type { RecordPin } from '../services/listPins';
 
 const MIN_OPENING_SPAN_DEGREES = 0.3;
@@ -55,11 +60,12 @@ export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
     const cluster = clusters.find(({ id }) => id === markerId);
     if (cluster === undefined) return;
 
-    if (cluster.getExpansionZoom() <= (TileMap ? MAX_CLUSTER_ZOOM : MAX_OUTLINE_ZOOM)) {
+    const clusterPins = cluster.listPins();
+    if (canSeparatePins(clusterPins, TileMap ? MAX_CLUSTER_ZOOM : MAX_OUTLINE_ZOOM)) {
       setSelectedRecordIds(null);
-      setCameraBounds(getEnclosingBounds(cluster.listPins(), MIN_CLUSTER_SPAN_DEGREES));
+      setCameraBounds(getEnclosingBounds(clusterPins, MIN_CLUSTER_SPAN_DEGREES));
     } else {
-      setSelectedRecordIds(new Set(cluster.listPins().map((pin) => pin.id)));
+      setSelectedRecordIds(new Set(clusterPins.map((pin) => pin.id)));
     }
   }
 

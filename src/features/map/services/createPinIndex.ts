@@ -2,7 +2,6 @@ import Supercluster, { type PointFeature } from 'supercluster';
 
 import type { FacilityKind } from '@/lib/facilityKind';
 import type { Coordinate, GeoBounds } from '@/lib/geo';
-import { groupBy } from '@/shared/utils/groupBy';
 
 import type { RecordPin } from './listPins';
 
@@ -10,7 +9,7 @@ const MAX_MARKER_COUNT = 200;
 const CLUSTER_RADIUS_POINTS = 44;
 const TILE_SIZE_POINTS = 256;
 
-/** Pins that still overlap at this zoom level, about 40 m apart, share one marker for good. */
+/** Pins that still overlap at this zoom level, about 40 m apart, always share one marker. */
 export const MAX_CLUSTER_ZOOM = 17;
 
 export interface PinCluster {
@@ -18,101 +17,90 @@ export interface PinCluster {
   id: string;
   coordinate: Coordinate;
   recordCount: number;
-  /** Null when the cluster has both kinds. */
+  /** Null when the records differ in it, as is `name`. */
   kind: FacilityKind | null;
-  /** Null when the cluster covers several coordinates. */
   name: string | null;
-  /** The zoom level at which it splits; Infinity when it never does. */
-  getExpansionZoom: () => number;
   listPins: () => RecordPin[];
 }
 
-interface Counts {
-  recordCount: number;
-  onsenCount: number;
-}
-
-interface Location extends Counts {
-  pins: RecordPin[];
-}
+type SharedFields = Pick<PinCluster, 'kind' | 'name'>;
+type ZoomLevelIndex = Supercluster<RecordPin, SharedFields>;
 
 interface PinIndex {
   /** Returns at most MAX_MARKER_COUNT clusters for a map that is `widthPoints` wide. */
   listClusters: (bounds: GeoBounds, widthPoints: number) => PinCluster[];
 }
 
+/** Clusters each zoom level when it is first shown; all levels at once would delay the opening. */
 export function createPinIndex(pins: readonly RecordPin[]): PinIndex {
-  const index = new Supercluster<Location, Counts>({
-    radius: CLUSTER_RADIUS_POINTS,
-    extent: TILE_SIZE_POINTS,
-    maxZoom: MAX_CLUSTER_ZOOM,
-    map: ({ recordCount, onsenCount }) => ({ recordCount, onsenCount }),
-    reduce: (total, counts) => {
-      total.recordCount += counts.recordCount;
-      total.onsenCount += counts.onsenCount;
-    },
-  });
-  index.load([...groupBy(pins, ({ lat, lng }) => `${lng},${lat}`)].map(toLocationFeature));
-
-  function toCluster({
-    geometry,
-    properties,
-  }: ReturnType<typeof index.getClusters>[number]): PinCluster {
-    const [lng = 0, lat = 0] = geometry.coordinates;
-    const { recordCount } = properties;
-    const kind = getSharedKind(properties);
-    const base = {
-      id: [lat, lng, recordCount, kind].join(),
-      coordinate: { lat, lng },
-      recordCount,
-      kind,
-    };
-    if ('pins' in properties) {
-      return {
-        ...base,
-        name: properties.pins[0]?.name ?? null,
-        getExpansionZoom: () => Infinity,
-        listPins: () => properties.pins,
-      };
-    }
-    return {
-      ...base,
-      name: null,
-      getExpansionZoom: () => index.getClusterExpansionZoom(properties.cluster_id),
-      listPins: () =>
-        index.getLeaves(properties.cluster_id, Infinity).flatMap((leaf) => leaf.properties.pins),
-    };
-  }
+  const features = pins.map(toFeature);
+  const zoomLevelIndexes: ZoomLevelIndex[] = [];
 
   function listClusters(
     { west, south, east, north }: GeoBounds,
     widthPoints: number,
   ): PinCluster[] {
     const lngSpan = east > west ? east - west : east - west + 360;
-    const visibleZoom = Math.log2((360 / lngSpan) * (widthPoints / TILE_SIZE_POINTS));
+    const visibleZoom = Math.round(Math.log2((360 / lngSpan) * (widthPoints / TILE_SIZE_POINTS)));
 
-    for (let zoom = Math.min(Math.round(visibleZoom), MAX_CLUSTER_ZOOM); ; zoom -= 1) {
-      const features = index.getClusters([west, south, east, north], zoom);
-      if (features.length <= MAX_MARKER_COUNT) return features.map(toCluster);
+    // Level 0 has room for far fewer than MAX_MARKER_COUNT clusters, so the loop ends there at the latest.
+    for (let zoom = Math.max(0, Math.min(visibleZoom, MAX_CLUSTER_ZOOM)); ; zoom -= 1) {
+      const index = (zoomLevelIndexes[zoom] ??= clusterZoomLevel(features, zoom));
+      const clusters = index.getClusters([west, south, east, north], zoom);
+      if (clusters.length <= MAX_MARKER_COUNT)
+        return clusters.map((cluster) => toPinCluster(index, cluster));
     }
   }
 
   return { listClusters };
 }
 
-function toLocationFeature([position, pins]: [string, RecordPin[]]): PointFeature<Location> {
+/** True when zooming in as far as `maxZoom` shows `pins` as more than one marker. */
+export function canSeparatePins(pins: readonly RecordPin[], maxZoom: number): boolean {
+  return (
+    clusterZoomLevel(pins.map(toFeature), maxZoom).getClusters([-180, -90, 180, 90], maxZoom)
+      .length > 1
+  );
+}
+
+function toFeature(pin: RecordPin): PointFeature<RecordPin> {
   return {
     type: 'Feature',
-    geometry: { type: 'Point', coordinates: position.split(',').map(Number) },
-    properties: {
-      pins,
-      recordCount: pins.length,
-      onsenCount: pins.filter((pin) => pin.kind === 'onsen').length,
-    },
+    geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
+    properties: pin,
   };
 }
 
-function getSharedKind({ recordCount, onsenCount }: Counts): FacilityKind | null {
-  if (onsenCount === 0) return 'sento';
-  return onsenCount === recordCount ? 'onsen' : null;
+function clusterZoomLevel(features: PointFeature<RecordPin>[], zoom: number): ZoomLevelIndex {
+  return new Supercluster<RecordPin, SharedFields>({
+    radius: CLUSTER_RADIUS_POINTS,
+    extent: TILE_SIZE_POINTS,
+    minZoom: zoom,
+    maxZoom: zoom,
+    map: ({ kind, name }) => ({ kind, name }),
+    reduce: (shared, { kind, name }) => {
+      if (shared.kind !== kind) shared.kind = null;
+      if (shared.name !== name) shared.name = null;
+    },
+  }).load(features);
+}
+
+function toPinCluster(
+  index: ZoomLevelIndex,
+  { geometry, properties }: ReturnType<ZoomLevelIndex['getClusters']>[number],
+): PinCluster {
+  const [lng = 0, lat = 0] = geometry.coordinates;
+  const isCluster = 'cluster_id' in properties;
+  const recordCount = isCluster ? properties.point_count : 1;
+  return {
+    id: [lat, lng, recordCount, properties.kind].join(),
+    coordinate: { lat, lng },
+    recordCount,
+    kind: properties.kind,
+    name: properties.name,
+    listPins: () =>
+      isCluster
+        ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
+        : [properties],
+  };
 }

@@ -18,7 +18,7 @@ export function AboutScreen(): ReactElement {
       <Stack.Screen options={{ title: t('about.title') }} />
       <View style={styles.identity}>
         <Image source={require('../../../../assets/icon.png')} style={styles.icon} />
-        <AppText variant="numeral">{t('about.wordmark')}</AppText>
+        <AppText variant="numeral">{t('common.wordmark')}</AppText>
         <AppText color="textSecondary" style={styles.tagline}>
           {t('about.tagline')}
         </AppText>

@@ -7,6 +7,7 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupReminder, BackupRows } from '@/features/backup';
 import { ListRow, ScrollScreen, SectionLabel, TabScreen } from '@/shared/components';
 import { NATIVE_LANGUAGE_NAMES, useLanguage } from '@/shared/i18n';
 
@@ -18,6 +19,7 @@ export function MoreScreen(): ReactElement {
   return (
     <TabScreen title={t('tabs.more')}>
       <ScrollScreen>
+        <BackupReminder />
         <SectionLabel title={t('more.sections.journal')} />
         <ListRow icon={Stamp} title={t('badges.title')} onPress={() => router.push('/badges')} />
         <ListRow
@@ -27,6 +29,8 @@ export function MoreScreen(): ReactElement {
         />
         <SectionLabel title={t('more.sections.learn')} />
         <ListRow icon={BookOpen} title={t('guides.title')} onPress={() => router.push('/guides')} />
+        <SectionLabel title={t('more.sections.data')} />
+        <BackupRows />
         <SectionLabel title={t('more.sections.app')} />
         <ListRow
           icon={Globe}

@@ -17,7 +17,8 @@ import { getPrefectureName } from '../services/prefectureNames';
 
 const TILE_SPAN_DEGREES = 0.01;
 const OUTLINE_SPAN_DEGREES = 0.8;
-const EXAMPLE_COORDINATE_TEXT = '35.6812, 139.7671';
+/** In a wider view a fingertip covers many kilometres, so a tap also zooms in for a second tap. */
+const MAX_PRECISE_SPAN_DEGREES = 3;
 
 interface PinPickerProps {
   initialCoordinate: Coordinate | null;
@@ -50,6 +51,7 @@ export function PinPicker({
       ? getBoundsAround(initialCoordinate)
       : getPrefectureBounds(initialPrefectureCode),
   );
+  const [visibleBounds, setVisibleBounds] = useState(cameraBounds);
   const coordinate = parseCoordinateInput(text);
   const markers = usePinMarkers(coordinate, kind);
 
@@ -62,6 +64,9 @@ export function PinPicker({
   function handlePressCoordinate(pressedCoordinate: Coordinate): void {
     Keyboard.dismiss();
     setText(formatCoordinate(pressedCoordinate));
+    if (visibleBounds.north - visibleBounds.south > MAX_PRECISE_SPAN_DEGREES) {
+      setCameraBounds(getEnclosingBounds([pressedCoordinate], OUTLINE_SPAN_DEGREES));
+    }
   }
 
   function describePin(): string {
@@ -81,7 +86,7 @@ export function PinPicker({
       <View style={styles.field}>
         <TextField
           label={t('prefectures.picker.coordinates')}
-          placeholder={EXAMPLE_COORDINATE_TEXT}
+          placeholder={t('prefectures.picker.example')}
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
           value={text}
@@ -97,6 +102,7 @@ export function PinPicker({
           markers={markers}
           isInteractive
           onPressCoordinate={handlePressCoordinate}
+          onVisibleBoundsChange={setVisibleBounds}
           onTilesLoaded={handleTilesLoaded}
         />
       </View>

@@ -123,5 +123,8 @@ export async function deleteJournalEntry(executor: SqlExecutor, recordId: string
 /** Like deleteJournalEntry for every record; the drafts of records that were never saved remain. */
 export async function deleteAllJournalEntries(executor: SqlExecutor): Promise<void> {
   await executor.runStatement('DELETE FROM drafts WHERE recordId IN (SELECT id FROM records)');
-  await executor.runStatement('DELETE FROM records');
+  // Emptying the child tables first is much faster than cascading row by row.
+  for (const table of ['photos', 'baths', 'springCharts', 'records']) {
+    await executor.runStatement(`DELETE FROM ${table}`);
+  }
 }

@@ -47,9 +47,16 @@ export interface JournalTotals {
   prefectureVisitCounts: PrefectureVisitCounts;
 }
 
-export async function getJournalTotals(executor: SqlExecutor): Promise<JournalTotals> {
+/** Counts the visits that match `datePattern`, a GLOB pattern for a date prefix such as '2026-*'. */
+export async function getJournalTotals(
+  executor: SqlExecutor,
+  datePattern = '*',
+): Promise<JournalTotals> {
   const rows = await executor.selectRows<{ prefectureCode: number | null; visitCount: number }>(
-    'SELECT prefectureCode, count(*) AS visitCount FROM records GROUP BY prefectureCode',
+    // sortKey starts with visitedAt, and the index that covers this query holds it.
+    `SELECT prefectureCode, count(*) AS visitCount FROM records INDEXED BY recordsByPrefecture
+     WHERE sortKey GLOB ? GROUP BY prefectureCode`,
+    [datePattern],
   );
   const prefectureRows = rows.filter((row) => row.prefectureCode !== null);
   return {

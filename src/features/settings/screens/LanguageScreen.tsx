@@ -6,7 +6,7 @@ import { ListRow, Notice, QueryContent, ScrollScreen } from '@/shared/components
 import { languageSchema, NATIVE_LANGUAGE_NAMES } from '@/shared/i18n';
 
 import { useSettings, useUpdateSettings } from '../hooks/useSettings';
-import { getDeviceLanguage } from '../services/settingsStore';
+import { getDeviceLanguage } from '../services/language';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation();

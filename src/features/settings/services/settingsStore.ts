@@ -1,7 +1,4 @@
-import { getLocales } from 'expo-localization';
-
 import type { KeyValueStore } from '@/lib/dependencies';
-import { i18n, type Language, resolveLanguage } from '@/shared/i18n';
 
 import { type Settings, settingsSchema } from '../schema';
 
@@ -14,7 +11,7 @@ export async function readSettings(store: KeyValueStore): Promise<Settings> {
   };
 }
 
-/** Stores each setting under its own key, and applies a changed language at once. */
+/** Stores each setting under its own key, so that concurrent updates do not overwrite each other. */
 export async function updateSettings(
   store: KeyValueStore,
   changes: Partial<Settings>,
@@ -22,13 +19,4 @@ export async function updateSettings(
   for (const [key, value] of Object.entries(changes)) {
     await store.setItem(key, value ?? '');
   }
-  if (changes.language !== undefined) await applyLanguage(changes.language);
-}
-
-export function getDeviceLanguage(): Language {
-  return resolveLanguage(getLocales().map((locale) => locale.languageTag));
-}
-
-export async function applyLanguage(language: Language | null): Promise<void> {
-  await i18n.changeLanguage(language ?? getDeviceLanguage());
 }

@@ -7,6 +7,8 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { BadgeAnnouncement } from '@/features/badges';
+import { useApplyStoredLanguage } from '@/features/settings';
 import { createQueryClient } from '@/lib/journalQueries';
 import { typography, useColors } from '@/shared/theme';
 
@@ -21,6 +23,7 @@ export function RootLayout(): ReactElement {
           <StatusBar style="auto" />
           <StartupGate>
             <RootStack />
+            <BadgeAnnouncement />
           </StartupGate>
         </QueryClientProvider>
       </KeyboardProvider>
@@ -29,6 +32,7 @@ export function RootLayout(): ReactElement {
 }
 
 function RootStack(): ReactElement {
+  useApplyStoredLanguage();
   const { t } = useTranslation();
   const colors = useColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;

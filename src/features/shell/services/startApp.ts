@@ -1,6 +1,7 @@
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { loadAsync } from 'expo-font';
 
+import { deleteBackupTemporaryFiles } from '@/features/backup';
 import { createPhotoDirectories } from '@/features/photos';
 import { deleteOrphanedPhotoFiles } from '@/features/records';
 import { applyLanguage, readSettings } from '@/features/settings';
@@ -17,6 +18,7 @@ export async function startApp(dependencies: AppDependencies): Promise<void> {
   await dependencies.database.open();
   await fontLoading;
 
-  // Not awaited. It holds the photo file lock, so an import or a restore waits for it instead.
+  // Not awaited. An import or a restore waits for the photo file lock instead.
+  deleteBackupTemporaryFiles(dependencies).catch(logError);
   deleteOrphanedPhotoFiles(dependencies).catch(logError);
 }

@@ -35,9 +35,7 @@ export function SpringTypeField(): ReactElement {
         />
       )}
       {value !== 'custom' && value !== null && (
-        <AppText variant="caption" color="onsen">
-          {t(`springChart.types.${value}.feel`)}
-        </AppText>
+        <AppText variant="caption">{t(`springChart.types.${value}.feel`)}</AppText>
       )}
     </FormField>
   );

@@ -1,11 +1,9 @@
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ListRow, RatingStars, Section } from '@/shared/components';
+import { ListRow, RatingStars, RowSection } from '@/shared/components';
 import { formatDate, useLanguage } from '@/shared/i18n';
-import { spacing } from '@/shared/theme';
 
 import { useFacilityHistory } from '../../hooks/recordQueryHooks';
 import type { VisitRecord } from '../../types';
@@ -22,24 +20,22 @@ export function FacilityHistorySection({ record }: { record: VisitRecord }): Rea
   if (history === undefined || history.otherVisits.length === 0) return null;
 
   return (
-    <Section title={t('detail.otherVisits')}>
-      <View style={styles.rows}>
-        {history.otherVisits.slice(0, MAX_INLINE_VISITS).map(({ id, visitedAt, rating }) => (
-          <ListRow
-            key={id}
-            title={formatDate(visitedAt, language)}
-            trailing={rating !== null && <RatingStars value={rating} />}
-            onPress={() => router.push({ pathname: '/records/[id]', params: { id } })}
-          />
-        ))}
-        {history.otherVisits.length > MAX_INLINE_VISITS && (
-          <ListRow
-            title={t('detail.allVisits')}
-            detail={t('common.visitCount', { count: history.visitCount })}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-      </View>
+    <RowSection title={t('detail.otherVisits')}>
+      {history.otherVisits.slice(0, MAX_INLINE_VISITS).map(({ id, visitedAt, rating }) => (
+        <ListRow
+          key={id}
+          title={formatDate(visitedAt, language)}
+          trailing={rating !== null && <RatingStars value={rating} />}
+          onPress={() => router.push({ pathname: '/records/[id]', params: { id } })}
+        />
+      ))}
+      {history.otherVisits.length > MAX_INLINE_VISITS && (
+        <ListRow
+          title={t('detail.allVisits')}
+          detail={t('common.visitCount', { count: history.visitCount })}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       {isSheetOpen && (
         <RecordListSheet
           title={record.name}
@@ -48,10 +44,6 @@ export function FacilityHistorySection({ record }: { record: VisitRecord }): Rea
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Section>
+    </RowSection>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { marginTop: -spacing.md },
-});

@@ -7,9 +7,9 @@ import {
 } from '@/features/badges/services/badgeAwards';
 import { deleteRecord, saveRecord } from '@/features/records/services/recordWrites';
 
-import { buildEntry } from '../../dev/fakes/journal/buildEntry';
-import { createTestDependencies } from '../support/createTestDependencies';
-import { forEachFaultStep } from '../support/forEachFaultStep';
+import { buildEntry } from '../../../../dev/fakes/journal/buildEntry';
+import { createTestDependencies } from '../../../../test/support/createTestDependencies';
+import { forEachFaultStep } from '../../../../test/support/forEachFaultStep';
 
 const EARNED_AT = '2025-05-10T10:00:00.000Z';
 const LATER_TIMESTAMP = '2025-06-01T10:00:00.000Z';
