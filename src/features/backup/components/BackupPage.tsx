@@ -8,7 +8,7 @@ import type { Progress } from '../types';
 import { OperationProgress } from './OperationProgress';
 
 interface BackupPageProps {
-  drawing?: ReactElement;
+  drawing: ReactElement;
   title: string;
   message?: string;
   /** The buttons of the bottom bar. */

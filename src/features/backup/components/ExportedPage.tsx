@@ -50,12 +50,12 @@ export function ExportedPage({
     >
       {hasShareFailed && <Notice isError message={t('backup.export.shareFailed')} />}
       {incompleteRecords.length > 0 && <MissingPhotosNotice records={incompleteRecords} />}
+      <Notice message={t('backup.export.storageAdvice')} />
       <CountSummary counts={manifest.counts}>
         <FactRow label={t('backup.export.fileSize')}>
           {t('backup.export.megabytes', { size: megabytes })}
         </FactRow>
       </CountSummary>
-      <Notice message={t('backup.export.storageAdvice')} />
     </BackupPage>
   );
 }

@@ -9,6 +9,7 @@ import { useLanguage } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 
 import { BackupPage } from './BackupPage';
+import { BundleDrawing } from './BundleDrawing';
 import { CountSummary } from './CountSummary';
 import { useJournalComparison } from '../hooks/backupQueryHooks';
 import type { JournalComparison } from '../services/backupQueries';
@@ -33,6 +34,7 @@ export function RestorePreviewPage({
 
   return (
     <BackupPage
+      drawing={<BundleDrawing mark="restore" />}
       title={t('backup.restore.backupDate', { date })}
       progress={progress}
       actions={<Button variant="text" label={t('common.cancel')} onPress={() => router.back()} />}
@@ -87,7 +89,7 @@ function ModeChoices({ comparison, isDisabled, onRestore }: ModeChoicesProps): R
           isDisabled={isDisabled}
           onPress={() => onRestore('merge')}
         />
-        <AppText color="textSecondary">
+        <AppText variant="caption" color="textSecondary">
           {newRecordCount === 0
             ? t('backup.restore.merge.nothingNew')
             : t('backup.restore.merge.description', { count: newRecordCount })}
@@ -100,13 +102,13 @@ function ModeChoices({ comparison, isDisabled, onRestore }: ModeChoicesProps): R
           isDisabled={isDisabled}
           onPress={requestReplace}
         />
-        <AppText color="textSecondary">
+        <AppText variant="caption" color="textSecondary">
           {isJournalEmpty
             ? t('backup.restore.replace.nothingRemoved')
             : t('backup.restore.replace.description', { count: localRecordCount })}
         </AppText>
         {lostRecordCount > 0 && (
-          <AppText color="error">
+          <AppText variant="label" color="error">
             {t('backup.restore.replace.lossWarning', { count: lostRecordCount })}
           </AppText>
         )}
@@ -116,5 +118,5 @@ function ModeChoices({ comparison, isDisabled, onRestore }: ModeChoicesProps): R
 }
 
 const styles = StyleSheet.create({
-  choice: { gap: spacing.sm, marginTop: spacing.md },
+  choice: { gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/shared/components';
+import { Button, Notice } from '@/shared/components';
 
 import { BackupPage } from '../components/BackupPage';
 import { BundleDrawing } from '../components/BundleDrawing';
@@ -43,7 +43,9 @@ export function RestoreScreen(): ReactElement {
         message={t('backup.restore.message')}
         progress={progress}
         actions={<Button label={t('backup.restore.chooseFile')} onPress={chooseFile} />}
-      />
+      >
+        <Notice message={t('backup.restore.fileHint')} />
+      </BackupPage>
     );
   }
 
