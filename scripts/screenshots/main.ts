@@ -23,7 +23,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const README_IMAGE_DIRECTORY = path.join(__dirname, '../../docs/images');
 const README_SCREENS = [
   'records',
-  'detail-onsen-2',
+  'detail-onsen',
   'map',
   'albums',
   'search-preview',

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { type FacilityKind, facilityKindSchema } from '@/lib/facilityKind';
 
 import { Chip } from './Chip';
-import { KIND_ICONS } from './kindIcons';
 
 interface KindChipsProps {
   /** Undefined selects "All". */
@@ -28,7 +27,6 @@ export function KindChips({ value, onChange }: KindChipsProps): ReactElement {
           key={kind}
           role="radio"
           label={t(`common.kind.${kind}`)}
-          icon={KIND_ICONS[kind]}
           isSelected={value === kind}
           onPress={() => onChange(kind)}
         />
