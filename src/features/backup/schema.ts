@@ -9,9 +9,9 @@ export const SCHEMA_VERSION = 1;
 export const DATA_FILE_NAME = 'data.json';
 export const PHOTO_DIRECTORY_NAME = 'photos';
 
-/** The only part of data.json that every version has in common. */
+/** The only part of data.json that every version has in common; manifestSchema checks it strictly. */
 export const versionHeaderSchema = z.object({
-  manifest: z.object({ schemaVersion: z.int().positive() }),
+  manifest: z.object({ schemaVersion: z.coerce.number() }),
 });
 
 export const manifestSchema = z.object({

@@ -1,11 +1,14 @@
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, BottomBar, ScrollScreen } from '@/shared/components';
 import { spacing } from '@/shared/theme';
 
 import type { Progress } from '../types';
 import { OperationProgress } from './OperationProgress';
+
+/** Below this height, the drawing would push a warning or one of two choices out of view. */
+const MIN_HEIGHT_FOR_DRAWING = 700;
 
 interface BackupPageProps {
   drawing: ReactElement;
@@ -27,6 +30,8 @@ export function BackupPage({
   progress,
   children,
 }: BackupPageProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+
   // Stages replace each other without navigation, which a screen reader would not notice. A layout
   // effect runs before the announcement of an error Notice, and so does not interrupt it.
   useLayoutEffect(() => {
@@ -37,7 +42,7 @@ export function BackupPage({
     <>
       <ScrollScreen>
         <View style={styles.header}>
-          {drawing}
+          {height / fontScale >= MIN_HEIGHT_FOR_DRAWING && drawing}
           <AppText role="heading" variant="title" style={[styles.text, styles.title]}>
             {title}
           </AppText>

@@ -65,6 +65,7 @@ test.each(['', '{"manifest":{"schemaVersion":1'])('rejects %j as corrupt', async
 
 test.each([
   ['a fileName of ../x', (json) => (json.photos[0].fileName = '../x')],
+  ['a schemaVersion that is text', (json) => (json.manifest.schemaVersion = '1')],
   ['a nonexistent date', (json) => (json.records[0].visitedAt = '2025-02-30')],
   ['a missing field', (json) => delete json.records[0].notes],
   ['a missing array', (json) => delete json.baths],

@@ -168,10 +168,11 @@ function groupRowsByRecordId(
   arrayName: 'springCharts' | 'baths' | 'photos',
 ): Map<string, unknown[]> {
   const recordIds = new Set(dataFile.records.map((record) => record.id));
-  const orphanedRow = dataFile[arrayName].find((row) => !recordIds.has(row.recordId));
-  if (orphanedRow) {
-    const location = `${arrayName}, recordId ${orphanedRow.recordId}`;
+  const groups = groupBy(dataFile[arrayName], (row) => row.recordId);
+  const unknownId = [...groups.keys()].find((recordId) => !recordIds.has(recordId));
+  if (unknownId !== undefined) {
+    const location = `${arrayName}, recordId ${unknownId}`;
     throw new BackupError('invalidValue', `Unknown record in ${location}`, location);
   }
-  return groupBy(dataFile[arrayName], (row) => row.recordId);
+  return groups;
 }

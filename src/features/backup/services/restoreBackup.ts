@@ -32,8 +32,8 @@ import { selectEntriesToMerge } from './selectEntriesToMerge';
 import { deleteTemporaryDirectory } from './temporaryFiles';
 
 interface FileMove {
-  sourceUri: string;
-  fileName: string;
+  sourceName: string;
+  targetName: string;
 }
 
 /**
@@ -56,12 +56,11 @@ export function restoreBackup(
       const formerFileNames = mode === 'replace' ? await listStoredFileNames(database) : [];
       const { entries, fileMoves } = assignNewFileNames(
         mode === 'replace' ? backup.entries : await selectEntriesToMerge(database, backup.entries),
-        backup.photoDirectoryUri,
       );
 
       // Until the commit, a failure releases the new files; after it, the former ones are released.
-      releasedFileNames = fileMoves.map((move) => move.fileName);
-      await addPhotoFiles(fileSystem, fileMoves, onProgress);
+      releasedFileNames = fileMoves.map((move) => move.targetName);
+      await addPhotoFiles(fileSystem, backup.photoDirectoryUri, fileMoves, onProgress);
       const writeRows = mode === 'replace' ? replaceRows : mergeRows;
       await database.runTransaction((executor) =>
         writeRows(executor, { ...backup, entries }, onProgress),
@@ -85,16 +84,16 @@ export function restoreBackup(
   });
 }
 
-function assignNewFileNames(
-  incomingEntries: readonly JournalEntry[],
-  sourceDirectoryUri: string,
-): { entries: JournalEntry[]; fileMoves: FileMove[] } {
+function assignNewFileNames(incomingEntries: readonly JournalEntry[]): {
+  entries: JournalEntry[];
+  fileMoves: FileMove[];
+} {
   const fileMoves: FileMove[] = [];
   const entries = incomingEntries.map((entry) => ({
     ...entry,
     photos: entry.photos.map((photo) => {
       const fileName = createPhotoFileName();
-      fileMoves.push({ sourceUri: joinUri(sourceDirectoryUri, photo.fileName), fileName });
+      fileMoves.push({ sourceName: photo.fileName, targetName: fileName });
       return { ...photo, fileName };
     }),
   }));
@@ -103,14 +102,18 @@ function assignNewFileNames(
 
 function addPhotoFiles(
   fileSystem: FileSystem,
+  sourceDirectoryUri: string,
   fileMoves: readonly FileMove[],
   onProgress?: ProgressListener,
 ): Promise<void> {
   return processInBatches(
     fileMoves,
     async (batch) => {
-      for (const { sourceUri, fileName } of batch) {
-        await fileSystem.moveFile(sourceUri, getPhotoUri(fileSystem, 'committed', fileName));
+      for (const { sourceName, targetName } of batch) {
+        await fileSystem.moveFile(
+          joinUri(sourceDirectoryUri, sourceName),
+          getPhotoUri(fileSystem, 'committed', targetName),
+        );
       }
     },
     (fraction) => onProgress?.({ step: 'addingPhotos', fraction }),
