@@ -26,8 +26,8 @@ export function applyDevOptions(
     placeSearch: searchUrl ? createHttpPlaceSearch(searchUrl) : createFakePlaceSearch(search),
     database: {
       ...dependencies.database,
-      open: async () => {
-        await dependencies.database.open();
+      open: async (canCreate) => {
+        await dependencies.database.open(canCreate);
         if (seed !== undefined) await seedJournal(dependencies, seed, loadPicture);
       },
     },

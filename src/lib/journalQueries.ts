@@ -1,5 +1,7 @@
 import {
   keepPreviousData,
+  MutationCache,
+  QueryCache,
   QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -16,8 +18,11 @@ import { type AppDependencies, useDependencies } from './dependencies';
 
 export const PAGE_SIZE = 48;
 
-export function createQueryClient(): QueryClient {
+/** `onError` sees the failure of every query and mutation. */
+export function createQueryClient(onError: (error: Error) => void): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       // Local data changes only through mutations, and is available offline.
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
@@ -30,10 +35,7 @@ export function getJournalQueryKey(key: readonly unknown[]): unknown[] {
   return ['journal', ...key];
 }
 
-type JournalQueryOptions<Data> = Pick<
-  UseQueryOptions<Data>,
-  'enabled' | 'subscribed' | 'gcTime' | 'staleTime' | 'placeholderData'
->;
+type JournalQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'subscribed' | 'placeholderData'>;
 
 /** Reads from the database, and reads again after every useJournalMutation. */
 export function useJournalQuery<Data>(

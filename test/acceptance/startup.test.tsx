@@ -69,6 +69,30 @@ describe('a corrupt database', () => {
   });
 });
 
+test('photos without a database are reported as damage, and kept', async () => {
+  const { fileSystem } = await createTestDependencies([entry]);
+  const dependencies = await createUnopenedDependencies({ files: fileSystem.files });
+
+  await renderApp({ dependencies });
+
+  expect(screen.getByText(/^Its file is damaged/)).toBeOnTheScreen();
+  expect(listPhotoFiles(dependencies, 'committed')).toEqual(['a.jpg']);
+});
+
+test('damage that only a query finds can be set aside too', async () => {
+  const { database, driver } = await createTestDependencies([entry]);
+  const [{ end, pageSize }] = await database.selectRows(
+    `SELECT rootpage * page_size AS end, page_size AS pageSize
+     FROM sqlite_schema, pragma_page_size WHERE name = 'records'`,
+  );
+  const databaseBytes = driver.exportBytes().fill(0, end - pageSize, end);
+  await renderApp({ dependencies: await createUnopenedDependencies({ databaseBytes }) });
+
+  await pressButton('Set aside and start again');
+
+  expect(screen.getByText('No visits yet')).toBeOnTheScreen();
+});
+
 test('a failed start can be retried', async () => {
   const dependencies = await createUnopenedDependencies();
   dependencies.faults.injectFault('failure', 0);

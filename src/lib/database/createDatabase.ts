@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { logError } from '../logError';
 import { DatabaseOpenError } from './DatabaseOpenError';
 import { MIGRATIONS } from './migrations';
-import type { Database, DatabaseDriver, SqlConnection, SqlExecutor } from './types';
+import type { CreationCheck, Database, DatabaseDriver, SqlConnection, SqlExecutor } from './types';
 
 // synchronous = FULL: files are deleted right after a commit, so a commit must survive power loss.
 // cache_size, in KiB: the default of 2 MB makes a large restore reread its indexes many times.
@@ -14,9 +14,6 @@ const CONNECTION_PRAGMAS = `
   PRAGMA cache_size = -32000;
   PRAGMA foreign_keys = ON;
 `;
-
-/** SQLite's texts for SQLITE_CORRUPT and SQLITE_NOTADB; expo-sqlite exposes no usable result code. */
-const CORRUPTION_MESSAGE = /malformed|not a database/;
 
 export function createDatabase(driver: DatabaseDriver): Database {
   const mutex = new Mutex();
@@ -34,9 +31,9 @@ export function createDatabase(driver: DatabaseDriver): Database {
   }
 
   return {
-    open: () =>
+    open: (canCreate = async () => true) =>
       mutex.runExclusive(async () => {
-        activeConnection ??= await openMigratedConnection(driver);
+        activeConnection ??= await openMigratedConnection(driver, canCreate);
       }),
     runStatement: (sql, parameters) =>
       runQueued((connection) => createExecutor(connection).runStatement(sql, parameters)),
@@ -47,7 +44,11 @@ export function createDatabase(driver: DatabaseDriver): Database {
         runInTransaction(connection, () => task(createExecutor(connection))),
       ),
     moveFiles: (targetDirectoryUri) =>
-      mutex.runExclusive(() => driver.moveFiles(targetDirectoryUri)),
+      mutex.runExclusive(async () => {
+        await activeConnection?.closeAsync();
+        activeConnection = null;
+        await driver.moveFiles(targetDirectoryUri);
+      }),
   };
 }
 
@@ -76,27 +77,36 @@ async function runInTransaction<Result>(
   }
 }
 
-async function openMigratedConnection(driver: DatabaseDriver): Promise<SqlConnection> {
-  let connection: SqlConnection | undefined;
+async function openMigratedConnection(
+  driver: DatabaseDriver,
+  canCreate: CreationCheck,
+): Promise<SqlConnection> {
+  const connection = await driver.openConnection();
   try {
-    connection = await driver.openConnection();
-    await prepareConnection(connection);
+    await prepareConnection(connection, canCreate);
     return connection;
   } catch (error) {
-    await connection?.closeAsync().catch(logError);
-    if (error instanceof DatabaseOpenError) throw error;
-    const reason = CORRUPTION_MESSAGE.test(String(error)) ? 'corrupt' : 'unavailable';
-    throw new DatabaseOpenError(reason, `Failed to open the database: ${String(error)}`);
+    await connection.closeAsync().catch(logError);
+    throw error;
   }
 }
 
-async function prepareConnection(connection: SqlConnection): Promise<void> {
+async function prepareConnection(
+  connection: SqlConnection,
+  canCreate: CreationCheck,
+): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > MIGRATIONS.length) {
     throw new DatabaseOpenError(
       'newerVersion',
       `Unsupported database user_version: ${storedVersion} (maximum ${MIGRATIONS.length})`,
+    );
+  }
+  if (storedVersion === 0 && !(await canCreate())) {
+    throw new DatabaseOpenError(
+      'corrupt',
+      'The database is missing or empty, and canCreate is false',
     );
   }
 

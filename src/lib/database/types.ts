@@ -19,12 +19,15 @@ export interface SqlExecutor {
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 
+/** Asked before an empty database is initialized; false means that one should already exist. */
+export type CreationCheck = () => Promise<boolean>;
+
 /** One connection behind one queue: every method waits for the operations before it. */
 export interface Database extends SqlExecutor {
-  /** Connects and migrates. Rejects with DatabaseOpenError, and never modifies an unusable file. */
-  open(): Promise<void>;
+  /** Connects and migrates. It never modifies a file that it cannot use. */
+  open(canCreate?: CreationCheck): Promise<void>;
   /** `task` must use its `executor` parameter; calling the Database inside it would deadlock. */
   runTransaction<Result>(task: (executor: SqlExecutor) => Promise<Result>): Promise<Result>;
-  /** Moves a database that failed to open, so that the next open() creates an empty one. */
+  /** Closes the database and moves it, so that the next open() creates an empty one. */
   moveFiles(targetDirectoryUri: string): Promise<void>;
 }

@@ -1,7 +1,6 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,23 +8,19 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { BadgeAnnouncement } from '@/features/badges';
 import { useApplyStoredLanguage } from '@/features/settings';
-import { createQueryClient } from '@/lib/journalQueries';
 import { typography, useColors } from '@/shared/theme';
 
 import { StartupGate } from '../components/StartupGate';
 
 export function RootLayout(): ReactElement {
-  const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <StatusBar style="auto" />
-          <StartupGate>
-            <RootStack />
-            <BadgeAnnouncement />
-          </StartupGate>
-        </QueryClientProvider>
+        <StatusBar style="auto" />
+        <StartupGate>
+          <RootStack />
+          <BadgeAnnouncement />
+        </StartupGate>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

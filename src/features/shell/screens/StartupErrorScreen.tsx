@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DatabaseOpenError } from '@/lib/database/DatabaseOpenError';
+import type { DatabaseFailure } from '@/lib/database/DatabaseOpenError';
 import { useDependencies } from '@/lib/dependencies';
 import { BlankPage, Button, EmptyState, Notice } from '@/shared/components';
 import { useDestructiveConfirmation } from '@/shared/hooks/useDestructiveConfirmation';
@@ -10,11 +10,11 @@ import { useDestructiveConfirmation } from '@/shared/hooks/useDestructiveConfirm
 import { moveJournalToRecovery } from '../services/moveJournalToRecovery';
 
 interface StartupErrorScreenProps {
-  error: Error;
+  reason: DatabaseFailure;
   onRetry: () => void;
 }
 
-export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps): ReactElement {
+export function StartupErrorScreen({ reason, onRetry }: StartupErrorScreenProps): ReactElement {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const requestConfirmation = useDestructiveConfirmation();
@@ -22,7 +22,6 @@ export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps):
     mutationFn: () => moveJournalToRecovery(dependencies),
     onSuccess: () => onRetry(),
   });
-  const reason = error instanceof DatabaseOpenError ? error.reason : 'unavailable';
 
   async function requestRecovery(): Promise<void> {
     const isConfirmed = await requestConfirmation({

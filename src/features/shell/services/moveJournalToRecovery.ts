@@ -1,4 +1,8 @@
-import { getJournalDirectoryUri, getPhotoDirectoryUri } from '@/features/photos';
+import {
+  createPhotoDirectories,
+  getJournalDirectoryUri,
+  getPhotoDirectoryUri,
+} from '@/features/photos';
 import type { StorageDependencies } from '@/features/records';
 import { joinUri } from '@/lib/joinUri';
 
@@ -10,7 +14,8 @@ export async function moveJournalToRecovery({
   const directoryName = new Date().toISOString().replace(/[:.]/g, '-');
   const recoveryUri = joinUri(fileSystem.documentDirectoryUri, 'recovery', directoryName);
   await fileSystem.createDirectory(recoveryUri);
-  // Photos go first: beside a new, empty database, the start-up clean-up would delete them.
+  // An earlier attempt that failed may have moved these already.
+  await createPhotoDirectories(fileSystem);
   await fileSystem.moveDirectory(
     getJournalDirectoryUri(fileSystem),
     joinUri(recoveryUri, 'journal'),
