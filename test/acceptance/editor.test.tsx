@@ -178,6 +178,14 @@ describe('the prefecture', () => {
     expect(screen.getByLabelText('Prefecture: Not set')).toBeOnTheScreen();
   });
 
+  test('stays as chosen when an unmoved pin is confirmed', async () => {
+    await openEditor(buildEntry({ lat: 33.2775, lng: 131.506, prefectureCode: 43 }));
+    await pressButton('Move pin');
+    await pressButton('Use this pin');
+
+    expect(screen.getByLabelText('Prefecture: Kumamoto')).toBeOnTheScreen();
+  });
+
   test('can be chosen against the pin', async () => {
     const dependencies = await openEditor(oitaEntry);
     await pressButton('Prefecture: Oita');

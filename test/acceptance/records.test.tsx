@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { processColor } from 'react-native';
 
 import { listJournalEntries } from '@/features/records';
@@ -128,6 +128,16 @@ describe('the list', () => {
     await pressButton('Clear filters');
 
     expect(listCardNames()).toHaveLength(2);
+  });
+
+  test('opens one Detail screen on a double tap', async () => {
+    await renderApp({ entries });
+    const card = screen.getByText('小杉湯');
+    fireEvent.press(card);
+    await emitEvent(card, 'press');
+    await goBack();
+
+    expect(screen).toHavePathname('/');
   });
 
   test('opens the record of a pressed card', async () => {

@@ -104,6 +104,23 @@ test.each(['Visit again', 'Create record here'])(
   },
 );
 
+test.each([
+  ['Same place', false, 'Visit 2 of 2'],
+  ['Different place', true, 'First visit'],
+])(
+  'answering %s after renaming a repeated visit decides its history',
+  async (_answer, isConfirmed, expectedText) => {
+    const { dialogService } = await openDetail(onsenEntry);
+    dialogService.requestConfirmation.mockResolvedValue(isConfirmed);
+    await pressButton('Visit again');
+    await enterText('Facility name', '不老泉');
+    await pressButton('Save');
+    await pressButton(/new badge/i);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 describe('facility history', () => {
   test('numbers a visit by its date', async () => {
     const [first, second, third] = buildVisits(3);

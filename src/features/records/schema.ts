@@ -103,6 +103,8 @@ export const recordFormSchema = visitRecordSchema
         .extend({ preset: bathPresetSchema.nullable(), kindLabel: z.string() }),
     ),
     photos: z.array(draftPhotoSchema),
+    /** The name of the search result or earlier visit that this record is linked to, if any. */
+    linkedName: z.string().nullable(),
     /** Kept with the text, so that a draft reads the same after a change of language. */
     decimalSeparator: z.enum(['.', ',']),
   });

@@ -17,7 +17,7 @@ export function EmptyJournal(): ReactElement {
       <Button
         icon={Plus}
         label={t('records.empty.action')}
-        onPress={() => router.push('/records/new')}
+        onPress={() => router.navigate('/records/new')}
       />
     </EmptyState>
   );

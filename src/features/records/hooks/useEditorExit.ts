@@ -1,17 +1,16 @@
 import { useNavigation, useRouter } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useJournalMutation } from '@/lib/journalQueries';
-import { useDestructiveConfirmation } from '@/shared/hooks/useDestructiveConfirmation';
 
-import { fromFormValues, hasHiddenValues } from '../services/formValues';
+import { fromFormValues } from '../services/formValues';
 import { saveRecord } from '../services/recordWrites';
 import type { EditorState, RecordFormValues } from '../types';
 import { useDiscardDraft } from './useDiscardDraft';
 import { useDraftAutosave } from './useDraftAutosave';
 import type { RecordForm } from './useRecordForm';
+import { useSaveConfirmation } from './useSaveConfirmation';
 
 interface EditorExit {
   /** Saves valid `values`, and then opens the record. */
@@ -22,10 +21,9 @@ interface EditorExit {
 
 /** Owns the two ways out of the editor: saving, and leaving with a confirmed discard. */
 export function useEditorExit(form: RecordForm, state: EditorState): EditorExit {
-  const { t } = useTranslation();
   const router = useRouter();
   const navigation = useNavigation();
-  const requestConfirmation = useDestructiveConfirmation();
+  const confirmSave = useSaveConfirmation();
   const requestDiscard = useDiscardDraft();
   const { hasUnsavedChanges, setAutosavePaused } = useDraftAutosave(form, state);
   const { mutate, isPending, isSuccess, isError } = useJournalMutation(saveRecord);
@@ -53,16 +51,10 @@ export function useEditorExit(form: RecordForm, state: EditorState): EditorExit 
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
 
-    if (hasHiddenValues(values)) {
-      const isConfirmed = await requestConfirmation({
-        title: t(`editor.hiddenFields.${values.kind}.title`),
-        message: t(`editor.hiddenFields.${values.kind}.message`),
-        confirmLabel: t('editor.hiddenFields.confirm'),
-      });
-      if (!isConfirmed) return resumeEditing();
-    }
+    const confirmedValues = await confirmSave(values);
+    if (confirmedValues === null) return resumeEditing();
     setAutosavePaused(true);
-    mutate(fromFormValues(values), { onError: resumeEditing });
+    mutate(fromFormValues(confirmedValues), { onError: resumeEditing });
   }
 
   return { saveValues, isSaving: isPending || isSuccess, hasSaveFailed: isError };

@@ -38,7 +38,7 @@ export function RecordDetailScreen({ recordId }: { recordId: string }): ReactEle
       <Button
         variant="text"
         label={t('detail.edit')}
-        onPress={() => router.push({ pathname: '/records/[id]/edit', params })}
+        onPress={() => router.navigate({ pathname: '/records/[id]/edit', params })}
       />
     );
   }
@@ -64,7 +64,7 @@ export function RecordDetailScreen({ recordId }: { recordId: string }): ReactEle
           <Button
             icon={Repeat}
             label={t('detail.visitAgain')}
-            onPress={() => router.push({ pathname: '/records/[id]/repeat', params })}
+            onPress={() => router.navigate({ pathname: '/records/[id]/repeat', params })}
           />
         </BottomBar>
       </>

@@ -4,7 +4,7 @@ import { buildEntry } from '../../../../dev/fakes/journal/buildEntry';
 import { entryInputSchema, recordFormSchema } from '../schema';
 import { createFormValues, fromFormValues, hasHiddenValues, toFormValues } from './formValues';
 
-const decimal = (min, max) =>
+const createDecimalArbitrary = (min, max) =>
   option(integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000));
 const text = option(
   string({ unit: 'grapheme', minLength: 1 }).filter((value) => value.trim() !== ''),
@@ -22,15 +22,15 @@ const fieldsByKind = {
     springChart: record({
       smell: integer({ min: 0, max: 5 }),
       springType: constantFrom(null, 'iron', 'custom', '含硫黄－ナトリウム泉'),
-      ph: decimal(0, 14),
-      sourceTempC: decimal(0, 100),
-      flowLpm: decimal(0, 2000),
+      ph: createDecimalArbitrary(0, 14),
+      sourceTempC: createDecimalArbitrary(0, 100),
+      flowLpm: createDecimalArbitrary(0, 2000),
     }),
   }),
   sento: record({
     ...commonFields,
-    saunaTempC: decimal(40, 130),
-    coldBathTempC: decimal(0, 30),
+    saunaTempC: createDecimalArbitrary(40, 130),
+    coldBathTempC: createDecimalArbitrary(0, 30),
     outdoorCooling: constantFrom(true, false, null),
     baths: constantFrom({}, { jet: 2, 黒湯: 1 }),
   }),

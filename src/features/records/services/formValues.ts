@@ -43,6 +43,7 @@ export function createFormValues(
     visitedAt: getToday(),
     pin,
     placeRef: place?.placeRef ?? null,
+    linkedName: place?.name ?? null,
     prefectureCode: pin && findPrefectureCode(pin),
     address: place?.address ?? '',
     rating: null,
@@ -63,6 +64,7 @@ export function toFormValues(
   return {
     ...record,
     pin: getRecordPin(record),
+    linkedName: null,
     address: record.address ?? '',
     priceYen: formatDecimalInput(record.priceYen, decimalSeparator),
     tripMemo: record.tripMemo ?? '',
@@ -101,7 +103,7 @@ export function toRepeatVisitValues(
     baths: entry.baths.map((bath) => ({ ...bath, id: createId() })),
     photos: [],
   };
-  return toFormValues(repeatedEntry, decimalSeparator);
+  return { ...toFormValues(repeatedEntry, decimalSeparator), linkedName: entry.record.name };
 }
 
 /** Returns the unvalidated entry without the other kind's fields. Unparsable numbers are NaN. */
@@ -115,9 +117,9 @@ export function fromFormValues(values: RecordFormValues): EntryInput {
 /** True when saving would discard something that was entered for the other kind. */
 export function hasHiddenValues(values: RecordFormValues): boolean {
   // JSON would write NaN, which stands for unparsable text, as null.
-  const serialize = (entry: EntryInput): string =>
+  const serializeEntry = (entry: EntryInput): string =>
     JSON.stringify(entry, (_key, value) => (Number.isNaN(value) ? 'NaN' : value));
-  return serialize(convertAllFields(values)) !== serialize(fromFormValues(values));
+  return serializeEntry(convertAllFields(values)) !== serializeEntry(fromFormValues(values));
 }
 
 function convertAllFields({

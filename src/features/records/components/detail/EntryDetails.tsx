@@ -7,7 +7,8 @@ import { SpringChartDetails } from '@/features/springChart';
 import { AppText, Section } from '@/shared/components';
 import { spacing } from '@/shared/theme';
 
-import { BathDetails, FacilityDetails } from './BathhouseDetails';
+import { BathDetails } from './BathDetails';
+import { FacilityDetails } from './FacilityDetails';
 import { FacilityHistorySection } from './FacilityHistorySection';
 import { PhotoStrip } from './PhotoStrip';
 import { RecordHeading } from './RecordHeading';

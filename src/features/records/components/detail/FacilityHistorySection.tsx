@@ -26,7 +26,7 @@ export function FacilityHistorySection({ record }: { record: VisitRecord }): Rea
           key={id}
           title={formatDate(visitedAt, language)}
           trailing={rating !== null && <RatingStars value={rating} />}
-          onPress={() => router.push({ pathname: '/records/[id]', params: { id } })}
+          onPress={() => router.navigate({ pathname: '/records/[id]', params: { id } })}
         />
       ))}
       {history.otherVisits.length > MAX_INLINE_VISITS && (

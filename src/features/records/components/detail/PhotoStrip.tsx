@@ -32,7 +32,7 @@ export function PhotoStrip({ photos }: { photos: Photo[] }): ReactElement {
         <Touchable
           aria-label={t('photos.position', { position: index + 1, total: photos.length })}
           onPress={() =>
-            router.push({
+            router.navigate({
               pathname: '/viewer',
               params: { recordId: photo.recordId, photoId: photo.id },
             })

@@ -34,24 +34,26 @@ export function BathRow({ index, preset, onRemove }: BathRowProps): ReactElement
           <AppText>{label}</AppText>
         )}
       </View>
-      {count === 1 ? (
-        <IconButton icon={Trash} label={t('editor.baths.remove', { label })} onPress={onRemove} />
-      ) : (
+      <View style={[styles.stepper, preset === null && styles.stepperBesideField]}>
+        {count === 1 ? (
+          <IconButton icon={Trash} label={t('editor.baths.remove', { label })} onPress={onRemove} />
+        ) : (
+          <IconButton
+            icon={Minus}
+            label={t('editor.baths.decrease', { label })}
+            onPress={() => setCount(count - 1)}
+          />
+        )}
+        <AppText accessibilityLiveRegion="polite" variant="bodyStrong" style={styles.count}>
+          {count}
+        </AppText>
         <IconButton
-          icon={Minus}
-          label={t('editor.baths.decrease', { label })}
-          onPress={() => setCount(count - 1)}
+          icon={Plus}
+          label={t('editor.baths.increase', { label })}
+          isDisabled={count === MAX_BATH_COUNT}
+          onPress={() => setCount(count + 1)}
         />
-      )}
-      <AppText aria-live="polite" variant="bodyStrong" style={styles.count}>
-        {count}
-      </AppText>
-      <IconButton
-        icon={Plus}
-        label={t('editor.baths.increase', { label })}
-        isDisabled={count === MAX_BATH_COUNT}
-        onPress={() => setCount(count + 1)}
-      />
+      </View>
     </View>
   );
 }
@@ -59,5 +61,7 @@ export function BathRow({ index, preset, onRemove }: BathRowProps): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   name: { flex: 1 },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepperBesideField: { alignSelf: 'flex-start', marginTop: 27 },
   count: { minWidth: 24, textAlign: 'center' },
 });

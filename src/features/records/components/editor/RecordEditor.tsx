@@ -60,7 +60,8 @@ export function RecordEditor({ state }: { state: EditorState }): ReactElement {
       <Stack.Screen
         options={{ title: state.isStored ? t('editor.editTitle') : t('editor.newTitle') }}
       />
-      <View style={[styles.form, isSaving && styles.lockedForm]}>
+      {/* Not collapsable: becoming a native view at Save would reparent the whole form. */}
+      <View collapsable={false} style={[styles.form, isSaving && styles.lockedForm]}>
         <FormScrollView ref={scrollViewRef}>
           <View style={styles.essentials}>
             {state.isRecoveredDraft && <Notice message={t('editor.draftRecovered')} />}

@@ -31,7 +31,9 @@ export function DraftNotice(): ReactElement | null {
       <Button
         variant="text"
         label={t('records.draft.continue')}
-        onPress={() => router.push({ pathname: '/records/[id]/edit', params: { id: draft.id } })}
+        onPress={() =>
+          router.navigate({ pathname: '/records/[id]/edit', params: { id: draft.id } })
+        }
       />
     </Notice>
   );

@@ -52,7 +52,7 @@ export function FilteredRecords(): ReactElement {
         variant="floating"
         icon={Plus}
         label={t('records.add')}
-        onPress={() => router.push('/records/new')}
+        onPress={() => router.navigate('/records/new')}
         style={styles.addButton}
       />
     </>

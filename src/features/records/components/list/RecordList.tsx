@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 
 import { QueryContent, SectionLabel } from '@/shared/components';
 import { formatDate, useLanguage } from '@/shared/i18n';
@@ -45,14 +46,14 @@ export function RecordList({
 
   function openRecord(id: string): void {
     onOpenRecord?.();
-    router.push({ pathname: '/records/[id]', params: { id } });
+    router.navigate({ pathname: '/records/[id]', params: { id } });
   }
 
   return (
     <QueryContent query={query}>
       {(records) =>
         records.length === 0 ? (
-          emptyState
+          <View style={{ flex: 1, paddingBottom: bottomPadding }}>{emptyState}</View>
         ) : (
           <FlashList
             ref={listRef}

@@ -20,7 +20,7 @@ export function TotalsLink({ totals }: { totals: JournalTotals }): ReactElement 
   return (
     <Touchable
       accessibilityHint={t('records.openStatistics')}
-      onPress={() => router.push('/statistics')}
+      onPress={() => router.navigate('/statistics')}
       style={styles.link}
     >
       <AppText variant="label" color="textSecondary" style={styles.text}>

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { FactRow, Metric, MetricRow, RatingStars, Section } from '@/shared/components';
 import { formatNumber, useLanguage } from '@/shared/i18n';
 
-import { bathPresetSchema } from '../../schema';
-import type { Bath, VisitRecord } from '../../types';
+import type { VisitRecord } from '../../types';
 
 export function FacilityDetails({ record }: { record: VisitRecord }): ReactElement | null {
   const { t } = useTranslation();
@@ -44,27 +43,6 @@ export function FacilityDetails({ record }: { record: VisitRecord }): ReactEleme
           )}
         </View>
       )}
-    </Section>
-  );
-}
-
-export function BathDetails({ baths }: { baths: Bath[] }): ReactElement | null {
-  const { t } = useTranslation();
-  if (baths.length === 0) return null;
-
-  const total = baths.reduce((sum, bath) => sum + bath.count, 0);
-  return (
-    <Section title={t('detail.baths', { total })}>
-      <View>
-        {baths.map(({ id, kindLabel, count }) => {
-          const preset = bathPresetSchema.safeParse(kindLabel).data;
-          return (
-            <FactRow key={id} label={preset ? t(`bathKinds.${preset}`) : kindLabel}>
-              {String(count)}
-            </FactRow>
-          );
-        })}
-      </View>
     </Section>
   );
 }
