@@ -88,6 +88,18 @@ describe('an album', () => {
     expect(screen).toHavePathname(`/records/${entries[1].record.id}`);
   });
 
+  test('keeps the viewer on its photo when a newer one is added', async () => {
+    const dependencies = await renderApp({ entries, url: '/album/facility' });
+    await pressButton(/^older, /);
+    await pressButton('Go to record');
+    await pressButton('Visit again');
+    await addPhotos(dependencies, [encodeImage()]);
+    await pressButton('Save');
+    await goBack();
+
+    expect(screen.getByText('Wed, January 1, 2025')).toBeOnTheScreen();
+  });
+
   test('loads the next page at its end', async () => {
     await renderApp({
       entries: Array.from({ length: 3 }, () => buildEntry({ photos: Array(20).fill({}) })),

@@ -12,6 +12,7 @@ import {
   emitEvent,
   emitLayout,
   flushUpdates,
+  goBack,
   openTab,
   pressButton,
   renderApp,
@@ -136,6 +137,17 @@ describe('Pins', () => {
     await emitEvent(screen.getByTestId('map-marker'), 'press');
 
     expect(within(screen.getByTestId('pin-callout')).getAllByTestId('record-card')).toHaveLength(2);
+  });
+
+  test('add a repeated visit to the open callout', async () => {
+    await openPins([tokyoEntry]);
+    await emitEvent(screen.getByTestId('map-marker'), 'press');
+    await emitEvent(screen.getByTestId('record-card'), 'press');
+    await pressButton('Visit again');
+    await pressButton('Save');
+    await goBack();
+
+    expect(screen.getByTestId('pin-callout')).toHaveTextContent(/^2 visits/);
   });
 
   test('split when their cluster is pressed', async () => {

@@ -33,7 +33,7 @@ export function AlbumTile({
 
   return (
     <Touchable
-      onPress={() => router.push({ pathname: '/album/[albumId]', params: { albumId } })}
+      onPress={() => router.navigate({ pathname: '/album/[albumId]', params: { albumId } })}
       style={styles.tile}
     >
       {coverFileName === null ? (

@@ -4,6 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { FullPhoto } from '@/features/photos';
@@ -14,6 +16,7 @@ import { spacing } from '@/shared/theme';
 import type { AlbumPhoto } from '../types';
 
 const PRELOAD_DISTANCE = 5;
+const CLOSE_PULL_DISTANCE = 80;
 
 interface PhotoViewerProps {
   photos: AlbumPhoto[];
@@ -39,13 +42,22 @@ export function PhotoViewer({
       photos.findIndex(({ id }) => id === initialPhotoId),
     ),
   );
+  // `released` stays true on every frame of the animation that follows a pull.
+  const isClosing = useSharedValue(false);
   const lastIndex = photos.length - 1;
   const photo = photos[index];
 
+  // The list changes when the user opens a record from here and edits it. Gallery reads its index
+  // at mount only, so a new key keeps it on the same photo.
+  const [gallery, setGallery] = useState({ photos, key: 0 });
+  if (gallery.photos !== photos) {
+    const movedIndex = photos.findIndex(({ id }) => id === gallery.photos[index]?.id);
+    setIndex(movedIndex === -1 ? Math.min(index, lastIndex) : movedIndex);
+    setGallery({ photos, key: movedIndex === index ? gallery.key : gallery.key + 1 });
+  }
+
   useEffect(() => {
     if (index >= lastIndex - PRELOAD_DISTANCE) onApproachEnd();
-    // The list shrinks when the user opens a record from here and deletes it.
-    if (index > lastIndex) galleryRef.current?.setIndex(lastIndex);
   }, [index, lastIndex, onApproachEnd]);
 
   function showPhoto(newIndex: number): void {
@@ -69,6 +81,7 @@ export function PhotoViewer({
       <MeasuredView testID="photo-pager" style={styles.fill}>
         {(size) => (
           <Gallery
+            key={gallery.key}
             ref={galleryRef}
             data={photos}
             initialIndex={index}
@@ -84,7 +97,13 @@ export function PhotoViewer({
             )}
             // Gallery keeps the first function that it receives here, so it must be a stable one.
             onIndexChange={setIndex}
-            onSwipe={(direction) => direction === 'down' && onClose()}
+            onVerticalPull={({ translateY, released }) => {
+              'worklet';
+              if (released && translateY > CLOSE_PULL_DISTANCE && !isClosing.get()) {
+                isClosing.set(true);
+                scheduleOnRN(onClose);
+              }
+            }}
           />
         )}
       </MeasuredView>

@@ -24,7 +24,9 @@ export function AlbumGridScreen({ albumId }: { albumId: AlbumId }): ReactElement
     return (
       <Touchable
         aria-label={`${photo.recordName}, ${formatDate(photo.visitedAt, language)}`}
-        onPress={() => router.push({ pathname: '/viewer', params: { albumId, photoId: photo.id } })}
+        onPress={() =>
+          router.navigate({ pathname: '/viewer', params: { albumId, photoId: photo.id } })
+        }
         style={styles.cell}
       >
         <Thumbnail fileName={photo.fileName} style={styles.thumbnail} />

@@ -27,7 +27,7 @@ export function PhotoViewerScreen({
   function openRecord(id: string): void {
     // A record's photos are opened from its Detail screen, which is directly beneath the viewer.
     if ('recordId' in collection) router.back();
-    else router.push({ pathname: '/records/[id]', params: { id } });
+    else router.navigate({ pathname: '/records/[id]', params: { id } });
   }
 
   return (

@@ -50,7 +50,7 @@ export function PinCallout({ pins, onClose }: PinCalloutProps): ReactElement {
                 <RecordCard
                   key={record.id}
                   record={record}
-                  onPress={(id) => router.push({ pathname: '/records/[id]', params: { id } })}
+                  onPress={(id) => router.navigate({ pathname: '/records/[id]', params: { id } })}
                 />
               ))
           }

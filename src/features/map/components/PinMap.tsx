@@ -25,6 +25,11 @@ import type { RecordPin } from '../services/listPins';
 const MIN_OPENING_SPAN_DEGREES = 0.3;
 const MIN_CLUSTER_SPAN_DEGREES = 0.003;
 
+/** The selection is kept by position, so that it includes a visit that is added there later. */
+function getPositionKey({ lat, lng }: RecordPin): string {
+  return `${lat},${lng}`;
+}
+
 export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -37,12 +42,14 @@ export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
     getEnclosingBounds(pins, MIN_OPENING_SPAN_DEGREES),
   );
   const [visibleBounds, setVisibleBounds] = useState(cameraBounds);
-  const [selectedRecordIds, setSelectedRecordIds] = useState<ReadonlySet<string> | null>(null);
+  const [selectedPositions, setSelectedPositions] = useState<ReadonlySet<string> | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
 
   const pinIndex = useMemo(() => createPinIndex(pins), [pins]);
   const clusters = pinIndex.listClusters(visibleBounds, width);
-  const selectedPins = selectedRecordIds ? pins.filter((pin) => selectedRecordIds.has(pin.id)) : [];
+  const selectedPins = selectedPositions
+    ? pins.filter((pin) => selectedPositions.has(getPositionKey(pin)))
+    : [];
 
   function toMarker({ id, coordinate, recordCount, kind, name }: PinCluster): MapMarker {
     return {
@@ -62,10 +69,10 @@ export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
 
     const clusterPins = cluster.listPins();
     if (canSeparatePins(clusterPins, TileMap ? MAX_CLUSTER_ZOOM : MAX_OUTLINE_ZOOM)) {
-      setSelectedRecordIds(null);
+      setSelectedPositions(null);
       setCameraBounds(getEnclosingBounds(clusterPins, MIN_CLUSTER_SPAN_DEGREES));
     } else {
-      setSelectedRecordIds(new Set(clusterPins.map((pin) => pin.id)));
+      setSelectedPositions(new Set(clusterPins.map(getPositionKey)));
     }
   }
 
@@ -92,7 +99,7 @@ export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
         />
         <MapButton icon={List} label={t('map.showList')} onPress={() => setIsListOpen(true)} />
         {selectedPins.length > 0 && (
-          <PinCallout pins={selectedPins} onClose={() => setSelectedRecordIds(null)} />
+          <PinCallout pins={selectedPins} onClose={() => setSelectedPositions(null)} />
         )}
       </View>
       {isListOpen && (

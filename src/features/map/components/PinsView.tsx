@@ -2,6 +2,7 @@ import { useIsFocused, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getEnclosingBounds } from '@/lib/geo';
 import { useJournalQuery } from '@/lib/journalQueries';
 import { Button, EmptyState, QueryContent } from '@/shared/components';
 
@@ -18,13 +19,14 @@ export function PinsView(): ReactElement {
     <QueryContent query={pinsQuery}>
       {(pins) =>
         pins.length > 0 ? (
-          <PinMap pins={pins} />
+          // The key fits the camera again when the journal's extent changes.
+          <PinMap key={JSON.stringify(getEnclosingBounds(pins, 0))} pins={pins} />
         ) : (
           <EmptyState drawing="map" title={t('map.noPins.title')} message={t('map.noPins.message')}>
             <Button
               variant="outlined"
               label={t('records.add')}
-              onPress={() => router.push('/records/new')}
+              onPress={() => router.navigate('/records/new')}
             />
           </EmptyState>
         )

@@ -5,7 +5,7 @@ import { useDependencies } from '@/lib/dependencies';
 
 import { getPhotoUri } from '../services/photoFiles';
 
-interface FullPhotoProps extends Pick<ImageProps, 'style' | 'allowDownscaling' | 'onError'> {
+interface FullPhotoProps extends Pick<ImageProps, 'style' | 'allowDownscaling'> {
   fileName: string;
 }
 

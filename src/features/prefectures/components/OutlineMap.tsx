@@ -6,7 +6,7 @@ import type { Size } from '@/shared/components';
 
 import { JAPAN_BOUNDS } from '../services/outlines';
 import { projectBounds, projectCoordinate, unprojectPoint } from '../services/projection';
-import { getUnionRect, toMapPoint, toScreenPoint } from '../services/viewport';
+import { toMapPoint, toScreenPoint } from '../services/viewport';
 import type { Viewport } from '../types';
 import { MapFrame } from './MapFrame';
 import { OutlineMarker } from './OutlineMarker';
@@ -23,7 +23,6 @@ export function OutlineMap({
   // A new key mounts ZoomableJapan again, which moves it to the new cameraBounds.
   const [camera, setCamera] = useState({ bounds: cameraBounds, key: 0 });
   if (camera.bounds !== cameraBounds) setCamera({ bounds: cameraBounds, key: camera.key + 1 });
-  const cameraRect = projectBounds(camera.bounds);
 
   return (
     <MapFrame>
@@ -31,8 +30,8 @@ export function OutlineMap({
         <ZoomableJapan
           key={camera.key}
           size={size}
-          overviewRect={getUnionRect(projectBounds(JAPAN_BOUNDS), cameraRect)}
-          initialRect={cameraRect}
+          overviewRect={projectBounds(JAPAN_BOUNDS)}
+          initialRect={projectBounds(camera.bounds)}
           onPressPoint={onPressCoordinate && ((point) => onPressCoordinate(unprojectPoint(point)))}
           onViewportChange={(viewport) => onVisibleBoundsChange?.(getVisibleBounds(viewport, size))}
           renderOverlay={(viewport) =>

@@ -25,6 +25,7 @@ interface PinPickerProps {
   /** Framed when there is no `initialCoordinate`. */
   initialPrefectureCode: number | null;
   kind: FacilityKind;
+  /** Called only for a pin that has moved. */
   onConfirm: (coordinate: Coordinate) => void;
   onCancel: () => void;
 }
@@ -44,7 +45,8 @@ export function PinPicker({
     return getEnclosingBounds([center], TileMap ? TILE_SPAN_DEGREES : OUTLINE_SPAN_DEGREES);
   }
 
-  const [text, setText] = useState(initialCoordinate ? formatCoordinate(initialCoordinate) : '');
+  const initialText = initialCoordinate ? formatCoordinate(initialCoordinate) : '';
+  const [text, setText] = useState(initialText);
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   const [cameraBounds, setCameraBounds] = useState(() =>
     initialCoordinate
@@ -67,6 +69,12 @@ export function PinPicker({
     if (visibleBounds.north - visibleBounds.south > MAX_PRECISE_SPAN_DEGREES) {
       setCameraBounds(getEnclosingBounds([pressedCoordinate], OUTLINE_SPAN_DEGREES));
     }
+  }
+
+  function confirmPin(): void {
+    if (coordinate === null) setIsErrorVisible(true);
+    else if (text === initialText) onCancel();
+    else onConfirm(coordinate);
   }
 
   function describePin(): string {
@@ -107,13 +115,10 @@ export function PinPicker({
         />
       </View>
       <BottomBar>
-        <AppText aria-live="polite" color="textSecondary" style={styles.description}>
+        <AppText accessibilityLiveRegion="polite" color="textSecondary" style={styles.description}>
           {describePin()}
         </AppText>
-        <Button
-          label={t('prefectures.picker.confirm')}
-          onPress={() => (coordinate ? onConfirm(coordinate) : setIsErrorVisible(true))}
-        />
+        <Button label={t('prefectures.picker.confirm')} onPress={confirmPin} />
       </BottomBar>
     </FullScreenModal>
   );

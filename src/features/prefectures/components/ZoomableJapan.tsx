@@ -48,7 +48,9 @@ export function ZoomableJapan({
   const styles = useStyles();
   const svgProps = { size, visitCounts, hasInset };
   const overview = fitViewport(overviewRect, size);
-  const [drawnViewport, setDrawnViewport] = useState(() => fitViewport(initialRect, size));
+  const [drawnViewport, setDrawnViewport] = useState(() =>
+    clampViewport(fitViewport(initialRect, size), overview, size),
+  );
   const liveViewport = useSharedValue(drawnViewport);
   const liveStyle = useAnimatedStyle(() => ({
     transform: getLayerTransform(overview, liveViewport.get()),

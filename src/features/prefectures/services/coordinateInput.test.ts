@@ -10,6 +10,10 @@ test.each([
   '３３．２７７５、１３１．５０６',
   '33,2775, 131,506',
   '33.2775° N, 131.5060° E',
+  'N33.2775 E131.506',
+  '33。2775、131。506',
+  '33°16’39”N 131°30’21.6”E',
+  '北緯33度16分39秒 東経131度30分21.6秒',
   `33°16'39.0"N 131°30'21.6"E`,
 ])('reads %j', (text) => {
   expect(parseCoordinateInput(text)).toEqual({
@@ -22,7 +26,7 @@ test('reads S and W as negative', () => {
   expect(parseCoordinateInput('33.5 S, 70.5 W')).toEqual({ lat: -33.5, lng: -70.5 });
 });
 
-test.each(['', '33.2775', '33,27', '131.506, 33.2775', '33, 181', 'Beppu'])(
+test.each(['', '33.2775', '33,27', '131.506, 33.2775', '33, 181', 'Beppu', "33°75'N 131°30'E"])(
   'rejects %j',
   (text) => {
     expect(parseCoordinateInput(text)).toBeNull();

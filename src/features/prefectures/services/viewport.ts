@@ -47,9 +47,10 @@ export function zoomViewport(
   return { x: viewport.x + before.x - after.x, y: viewport.y + before.y - after.y, scale };
 }
 
-/** Moves `viewport` so that it shows nothing outside the area that `overview` shows. */
+/** Limits `viewport` so that it shows nothing outside the area that `overview` shows. */
 export function clampViewport(viewport: Viewport, overview: Viewport, size: Size): Viewport {
   'worklet';
+  if (viewport.scale <= overview.scale) return overview;
   const hiddenUnitsPerPoint = 1 / overview.scale - 1 / viewport.scale;
   const maxOffsetX = (size.width / 2) * hiddenUnitsPerPoint;
   const maxOffsetY = (size.height / 2) * hiddenUnitsPerPoint;
