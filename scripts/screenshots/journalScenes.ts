@@ -94,7 +94,6 @@ export async function captureEditor({
 }
 
 export async function captureMap({
-  page,
   t,
   openUrl,
   pressControl,
@@ -109,7 +108,7 @@ export async function captureMap({
   await pressControl(t('common.close'));
   await pressControl(t('map.modes.pins'), 'tab');
   await captureScreen('pins');
-  await page.getByRole('button', { name: '崎の湯' }).click();
+  await pressControl('中乃湯');
   await captureScreen('pins-callout');
 }
 

@@ -29,7 +29,7 @@ export async function captureGuides({
   await captureScreen('guides-signs', 2);
   await openUrl('/guides/questions');
   await captureScreen('guides-questions');
-  await pressControl(t('guides.questions.texts.tattoo'));
+  await pressControl(t('guides.questions.texts.tattoo').replaceAll('\n', ''));
   await captureScreen('guides-question');
 }
 

@@ -1,9 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { type DrawingName, LineDrawing } from './LineDrawing';
+
+/** Below this height the drawing would push the message and its buttons out of view. */
+const MIN_HEIGHT_FOR_DRAWING = 400;
 
 interface EmptyStateProps {
   drawing: DrawingName;
@@ -15,13 +18,18 @@ interface EmptyStateProps {
 
 /** Fills its parent when there is no content, or the content failed to load. */
 export function EmptyState({ drawing, title, message, children }: EmptyStateProps): ReactElement {
+  const [hasRoomForDrawing, setHasRoomForDrawing] = useState(true);
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) =>
+        setHasRoomForDrawing(nativeEvent.layout.height >= MIN_HEIGHT_FOR_DRAWING)
+      }
+      style={styles.fill}
       contentContainerStyle={styles.container}
     >
-      <LineDrawing name={drawing} />
+      {hasRoomForDrawing && <LineDrawing name={drawing} />}
       <AppText role="heading" variant="title" style={[styles.text, styles.title]}>
         {title}
       </AppText>
@@ -36,6 +44,7 @@ export function EmptyState({ drawing, title, message, children }: EmptyStateProp
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   container: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 
@@ -13,6 +14,7 @@ interface FormFieldProps {
 
 export function FormField({ label, hint, errorMessage, children }: FormFieldProps): ReactElement {
   const styles = useFieldStyles();
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <AppText variant="label" color="textSecondary">
@@ -20,12 +22,12 @@ export function FormField({ label, hint, errorMessage, children }: FormFieldProp
       </AppText>
       {children}
       {hint !== undefined && (
-        <AppText aria-live="polite" variant="label">
+        <AppText accessibilityLiveRegion="polite" variant="label">
           {hint}
         </AppText>
       )}
       {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="error">
+        <AppText role="alert" variant="caption" color="error">
           {errorMessage}
         </AppText>
       )}

@@ -23,8 +23,6 @@ export function FormTextField<Values extends FieldValues>({
       onChangeText={onChange}
       onBlur={onBlur}
       errorMessage={error?.message}
-      // A field that mounts with an error was revealed by a failed save; focus scrolls it into view.
-      autoFocus={error !== undefined}
       {...fieldProps}
     />
   );

@@ -12,6 +12,7 @@ interface FullScreenModalProps {
   title: string;
   closeLabel: string;
   onClose: () => void;
+  onShow?: () => void;
   children: ReactNode;
 }
 
@@ -20,6 +21,7 @@ export function FullScreenModal({
   title,
   closeLabel,
   onClose,
+  onShow,
   children,
 }: FullScreenModalProps): ReactElement {
   const styles = useStyles();
@@ -30,6 +32,7 @@ export function FullScreenModal({
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'fade' : 'slide'}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={[styles.page, { paddingTop: insets.top }]}>

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, type StyleProp, View, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, radii, spacing, useColors } from '../theme';
 import { AppText } from './AppText';
 
@@ -19,10 +20,7 @@ export function Notice({ message, isError = false, style, children }: NoticeProp
   const colors = useColors();
   const color = isError ? 'error' : 'textPrimary';
   const Icon = isError ? CircleAlert : Info;
-
-  useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(message);
-  }, [isError, message]);
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View style={[styles.notice, style]}>

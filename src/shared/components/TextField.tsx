@@ -1,4 +1,5 @@
 import { type ReactElement, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useColors } from '../theme';
@@ -22,6 +23,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -40,6 +42,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          // iOS adds a button above a number pad, which has no return key, and labels it in English.
+          inputAccessoryViewButtonLabel={inputProps.inputMode && t('common.done')}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);

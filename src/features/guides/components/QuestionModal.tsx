@@ -68,7 +68,8 @@ function BilingualText({ textKey, variant, style }: BilingualTextProps): ReactEl
 
 const useStyles = createThemedStyles((colors) => ({
   question: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
-  questionText: { fontSize: 40, lineHeight: 58 },
+  // The longest phrase, eight characters, fits a 320 pt screen.
+  questionText: { fontSize: 35, lineHeight: 52 },
   answerPrompt: { paddingBottom: spacing.md },
   answer: { paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

@@ -18,7 +18,8 @@ export function QuestionsScreen(): ReactElement {
         {STAFF_QUESTIONS.map((question) => (
           <ListRow
             key={question.id}
-            title={t(`guides.questions.texts.${question.id}`)}
+            // The Japanese has a line break after each phrase, which only the large view needs.
+            title={t(`guides.questions.texts.${question.id}`).replaceAll('\n', '')}
             onPress={() => setSelectedQuestion(question)}
           />
         ))}

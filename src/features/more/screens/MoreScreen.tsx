@@ -21,14 +21,22 @@ export function MoreScreen(): ReactElement {
       <ScrollScreen>
         <BackupReminder />
         <SectionLabel title={t('more.sections.journal')} />
-        <ListRow icon={Stamp} title={t('badges.title')} onPress={() => router.push('/badges')} />
+        <ListRow
+          icon={Stamp}
+          title={t('badges.title')}
+          onPress={() => router.navigate('/badges')}
+        />
         <ListRow
           icon={ChartColumn}
           title={t('statistics.title')}
-          onPress={() => router.push('/statistics')}
+          onPress={() => router.navigate('/statistics')}
         />
         <SectionLabel title={t('more.sections.learn')} />
-        <ListRow icon={BookOpen} title={t('guides.title')} onPress={() => router.push('/guides')} />
+        <ListRow
+          icon={BookOpen}
+          title={t('guides.title')}
+          onPress={() => router.navigate('/guides')}
+        />
         <SectionLabel title={t('more.sections.data')} />
         <BackupRows />
         <SectionLabel title={t('more.sections.app')} />
@@ -36,9 +44,9 @@ export function MoreScreen(): ReactElement {
           icon={Globe}
           title={t('settings.language')}
           detail={NATIVE_LANGUAGE_NAMES[language]}
-          onPress={() => router.push('/language')}
+          onPress={() => router.navigate('/language')}
         />
-        <ListRow icon={Info} title={t('about.title')} onPress={() => router.push('/about')} />
+        <ListRow icon={Info} title={t('about.title')} onPress={() => router.navigate('/about')} />
       </ScrollScreen>
     </TabScreen>
   );

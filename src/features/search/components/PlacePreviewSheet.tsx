@@ -28,7 +28,7 @@ export function PlacePreviewSheet({
 
   function openRoute(href: Href): void {
     onClose();
-    router.push(href);
+    router.navigate(href);
   }
 
   return (

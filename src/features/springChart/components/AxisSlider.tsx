@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
-  slider: { height: MIN_TOUCH_SIZE, marginTop: -spacing.xs },
+  // The style goes to a wrapper; as a row, it stretches Android's shorter SeekBar to its height.
+  slider: { flexDirection: 'row', height: MIN_TOUCH_SIZE, marginTop: -spacing.xs },
   endLabels: { marginTop: -spacing.sm },
 });

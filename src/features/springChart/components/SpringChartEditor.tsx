@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,11 +18,30 @@ const AXIS_FIELD_NAMES = CHART_AXES.map(
   (axis): `springChart.${ChartAxis}` => `springChart.${axis}`,
 );
 
+const TEXT_FIELD_NAMES = [
+  'springChart.springType',
+  'springChart.ph',
+  'springChart.sourceTempC',
+  'springChart.flowLpm',
+] as const;
+
 /** Edits `springChart` of the enclosing form in place, so closing it discards nothing. */
 export function SpringChartEditor({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { getFieldState, setFocus } = useFormContext<SpringChartForm>();
+
+  function focusFirstInvalidField(): void {
+    const fieldName = TEXT_FIELD_NAMES.find((name) => getFieldState(name).invalid);
+    if (fieldName) setFocus(fieldName);
+  }
+
   return (
-    <FullScreenModal title={t('springChart.title')} closeLabel={t('common.done')} onClose={onClose}>
+    <FullScreenModal
+      title={t('springChart.title')}
+      closeLabel={t('common.done')}
+      onClose={onClose}
+      onShow={focusFirstInvalidField}
+    >
       <FormScrollView>
         <View style={styles.sliders}>
           <LiveRadarChart />

@@ -41,7 +41,7 @@ export function FacilityRanking({
           }
           detail={getDetail(facility)}
           onPress={() =>
-            router.push({ pathname: '/records/[id]', params: { id: facility.latestRecordId } })
+            router.navigate({ pathname: '/records/[id]', params: { id: facility.latestRecordId } })
           }
         />
       ))}
