@@ -1,7 +1,6 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
-const i18next = require('eslint-plugin-i18next');
 
 /** A feature may import only features in a later layer, and only through their index.ts. */
 const FEATURE_LAYERS = [
@@ -38,6 +37,22 @@ const INTL_MEMBERS_MISSING_IN_HERMES = [
   'ListFormat',
 ];
 
+const HAS_LETTER = String.raw`/\p{L}/u`;
+const TEXT_LITERAL = `:matches(Literal[value=${HAS_LETTER}], TemplateLiteral:has(> TemplateElement[value.raw=${HAS_LETTER}]))`;
+const TEXT_ATTRIBUTE = 'JSXAttribute[name.name=/(label|hint|title|placeholder|message|detail)$/i]';
+const TEXT_POSITIONS = [
+  TEXT_ATTRIBUTE,
+  `:matches(${TEXT_ATTRIBUTE}, JSXElement, JSXFragment) > JSXExpressionContainer`,
+  'Property[key.name=/(label|title|message)$/i]',
+];
+const LITERAL_TEXT_SELECTORS = [
+  `JSXText[value=${HAS_LETTER}]`,
+  ...TEXT_POSITIONS.flatMap((position) => [
+    `${position} > ${TEXT_LITERAL}`,
+    `${position} > :matches(ConditionalExpression, LogicalExpression) > ${TEXT_LITERAL}`,
+  ]),
+];
+
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 
 module.exports = defineConfig([
@@ -72,26 +87,26 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    plugins: { i18next },
     rules: {
       'no-restricted-properties': [
         'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use navigate: a double tap would push twice.',
+        },
         ...INTL_MEMBERS_MISSING_IN_HERMES.map((property) => ({
           object: 'Intl',
           property,
           message: 'Hermes does not implement it.',
         })),
       ],
-      'i18next/no-literal-string': [
+      'no-restricted-syntax': [
         'error',
-        {
-          mode: 'jsx-only',
-          'should-validate-template': true,
-          'jsx-attributes': {
-            include: ['.*[lL]abel', '.*[hH]int', '.*[tT]itle', 'placeholder', 'message', 'detail'],
-          },
-          callees: { exclude: ['.*'] },
-        },
+        ...LITERAL_TEXT_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Move user-facing text to the locale files.',
+        })),
       ],
     },
   },
