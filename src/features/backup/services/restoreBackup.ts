@@ -88,11 +88,13 @@ function assignNewFileNames(incomingEntries: readonly JournalEntry[]): {
   entries: JournalEntry[];
   fileMoves: FileMove[];
 } {
+  // Ascending names append to the index on fileName; random ones would touch all of its pages.
+  const uniqueSuffix = createPhotoFileName();
   const fileMoves: FileMove[] = [];
   const entries = incomingEntries.map((entry) => ({
     ...entry,
     photos: entry.photos.map((photo) => {
-      const fileName = createPhotoFileName();
+      const fileName = `${String(fileMoves.length).padStart(6, '0')}-${uniqueSuffix}`;
       fileMoves.push({ sourceName: photo.fileName, targetName: fileName });
       return { ...photo, fileName };
     }),
