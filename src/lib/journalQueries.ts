@@ -12,11 +12,11 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
+import { PAGE_SIZE } from './database/paging';
 import type { SqlExecutor } from './database/types';
 import { type AppDependencies, useDependencies } from './dependencies';
-
-export const PAGE_SIZE = 48;
 
 /** `onError` sees the failure of every query and mutation. */
 export function createQueryClient(onError: (error: Error) => void): QueryClient {
@@ -65,6 +65,7 @@ export function usePagedJournalQuery<Row extends { sortKey: string }>(
   readPage: (executor: SqlExecutor, cursor: string | null) => Promise<Row[]>,
 ): PagedQuery<Row> {
   const { database } = useDependencies();
+  const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     queryKey: getJournalQueryKey(key),
     queryFn: ({ pageParam }: { pageParam: string | null }) => readPage(database, pageParam),
@@ -75,8 +76,10 @@ export function usePagedJournalQuery<Row extends { sortKey: string }>(
   });
 
   function loadNextPage(): void {
+    // A hidden list measures its items as zero high, and would reach its end after every page.
+    if (!isFocused || !query.hasNextPage) return;
     // cancelRefetch would discard the refetch that follows a mutation, and keep stale pages.
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    void query.fetchNextPage({ cancelRefetch: false });
   }
 
   return { query, loadNextPage };

@@ -1,5 +1,5 @@
+import { PAGE_SIZE } from '@/lib/database/paging';
 import type { SqlExecutor, SqlValue } from '@/lib/database/types';
-import { PAGE_SIZE } from '@/lib/journalQueries';
 
 import { albumIdSchema } from '../schema';
 import type { AlbumPhoto, AlbumSummary, PhotoCollection } from '../types';

@@ -1,6 +1,6 @@
 import type { PrefectureVisitCounts } from '@/features/prefectures';
+import { PAGE_SIZE } from '@/lib/database/paging';
 import type { SqlExecutor, SqlValue } from '@/lib/database/types';
-import { PAGE_SIZE } from '@/lib/journalQueries';
 import { normalizeSearchText } from '@/shared/utils/normalizeSearchText';
 
 import type { RecordFilter, RecordSummary, VisitRecord } from '../types';
