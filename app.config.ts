@@ -3,6 +3,7 @@ import {
   AndroidConfig,
   withAndroidColors,
   withAndroidColorsNight,
+  withAndroidManifest,
   withAndroidStyles,
 } from 'expo/config-plugins';
 
@@ -58,12 +59,21 @@ function withAndroidAccentColor(config: ExpoConfig): ExpoConfig {
   }));
 }
 
+/** A restore reads data.json into one Java string, and zip4j holds every entry's header. */
+function withAndroidLargeHeap(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (mod) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$['android:largeHeap'] =
+      'true';
+    return mod;
+  });
+}
+
 export default function createConfig(): ExpoConfig {
   if (readVariable('STORE_BUILD') !== undefined) assertStoreBuildVariables();
   const iosGoogleMapsApiKey = readVariable('GOOGLE_MAPS_IOS_API_KEY');
   const androidGoogleMapsApiKey = readVariable('GOOGLE_MAPS_ANDROID_API_KEY');
 
-  return withAndroidAccentColor({
+  const config: ExpoConfig = {
     name: 'Yuato',
     slug: 'yuato',
     scheme: 'yuato',
@@ -124,5 +134,6 @@ export default function createConfig(): ExpoConfig {
         android: androidGoogleMapsApiKey !== undefined,
       },
     },
-  });
+  };
+  return withAndroidLargeHeap(withAndroidAccentColor(config));
 }

@@ -120,6 +120,10 @@ describe('a store build', () => {
     expect(project.readFile(MANIFEST_PATH)).toContain('android:allowBackup="false"');
   });
 
+  test('requests the large Android heap', () => {
+    expect(project.readFile(MANIFEST_PATH)).toContain('android:largeHeap="true"');
+  });
+
   test('declares only the expected iOS permissions', () => {
     const keys = findCaptures(project.readFile(INFO_PLIST_PATH), /<key>(\w+UsageDescription)</g);
 

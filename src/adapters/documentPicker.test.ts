@@ -1,7 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { documentPicker } from './documentPicker';
+import { fileSystem } from './fileSystem';
 
+jest.mock('./fileSystem', () => ({
+  fileSystem: { cacheDirectoryUri: 'file:///cache', deleteDirectory: jest.fn() },
+}));
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));
@@ -20,6 +24,12 @@ test('returns the copy of a file that has neither a zip extension nor a zip type
   });
 
   expect(await documentPicker.pickDocument()).toBe(uri);
+});
+
+test("deletes the library's earlier copies", async () => {
+  await documentPicker.pickDocument();
+
+  expect(fileSystem.deleteDirectory).toHaveBeenCalledWith('file:///cache/DocumentPicker');
 });
 
 test('returns null when cancelled', async () => {
