@@ -231,7 +231,7 @@ describe('the announcement of nine new badges', () => {
     await renderWithNewBadges(entries);
 
     expect(queryAnnouncement()).toHaveAccessibleName(
-      /^9 new badges: First visit, .*, 10 bathhouses$/,
+      /^9 new badges: First visit, .*, 10 bathhouse visits$/,
     );
   });
 

@@ -5,8 +5,17 @@ import { createId } from '@/lib/createId';
 import { getToday } from '@/shared/utils/calendarDate';
 
 import { buildEntry } from '../../dev/fakes/journal/buildEntry';
+import { chooseFileFromMore } from '../support/backupActions';
+import { buildArchive } from '../support/backupArchives';
 import { openDetail, saveAndReadEntry } from '../support/editorActions';
-import { enterText, goBack, pressButton, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  goBack,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 
 const FACTS = {
   name: '竹瓦温泉',
@@ -144,6 +153,22 @@ describe('facility history', () => {
 
     expect(screen.getAllByTestId('record-card')).toHaveLength(5);
   });
+
+  test.each(['Replace all', 'Merge'])(
+    'survives a backup and %s, apart from a namesake',
+    async (mode) => {
+      const entries = [...buildVisits(3), buildEntry()];
+      const archive = await buildArchive(entries);
+      const dependencies = await renderApp();
+      await chooseFileFromMore(dependencies, archive);
+      await pressButton(mode);
+      await advanceTime(5000);
+
+      await restartApp(dependencies, `/records/${entries[1].record.id}`);
+
+      expect(screen.getByText('Visit 2 of 3')).toBeOnTheScreen();
+    },
+  );
 
   test('keeps two facilities with the same name separate', async () => {
     await renderApp({ entries: [buildEntry({ name: '大湯' })], url: '/records/new' });

@@ -132,7 +132,7 @@ describe('location', () => {
   });
 
   test.each([
-    ['is reported', null, 'Your position could not be found'],
+    ['is reported', null, 'Your location could not be found'],
     ['is replaced by a recent one', { lat: 33.2775, lng: 131.506 }, '竹瓦温泉'],
   ])('that never arrives %s', async (_outcome, lastKnownPosition, expectedText) => {
     await openSearch({

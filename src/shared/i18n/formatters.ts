@@ -1,4 +1,5 @@
 import type { Language } from './languages';
+import { toCalendarDate } from '../utils/calendarDate';
 
 const DATE_STYLES = {
   full: { year: 'numeric', month: 'long', day: 'numeric', weekday: 'short' },
@@ -23,6 +24,11 @@ export function formatDate(
     new Intl.DateTimeFormat(language, { ...DATE_STYLES[style], timeZone: 'UTC' });
   dateFormats.set(cacheKey, dateFormat);
   return dateFormat.format(new Date(`${calendarDate}T12:00:00Z`));
+}
+
+/** Formats the date on which `timestamp` falls in the device's time zone. */
+export function formatTimestampDate(timestamp: string, language: Language): string {
+  return formatDate(toCalendarDate(new Date(timestamp)), language);
 }
 
 export function formatNumber(value: number, language: Language): string {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, QueryContent } from '@/shared/components';
 import { useDestructiveConfirmation } from '@/shared/hooks/useDestructiveConfirmation';
-import { useLanguage } from '@/shared/i18n';
+import { formatTimestampDate, useLanguage } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 
 import { BackupPage } from './BackupPage';
@@ -13,7 +13,6 @@ import { BundleDrawing } from './BundleDrawing';
 import { CountSummary } from './CountSummary';
 import { useJournalComparison } from '../hooks/backupQueryHooks';
 import type { JournalComparison } from '../services/backupQueries';
-import { formatTimestampDate } from '../services/formatTimestampDate';
 import type { ExtractedBackup, Progress, RestoreMode } from '../types';
 
 interface RestorePreviewPageProps {

@@ -8,7 +8,7 @@ import type { Progress, ProgressListener } from '../types';
 
 interface BackupOperation<Variables, Result> {
   /** Does nothing while the operation is running. */
-  start: (variables: Variables, onSuccess?: (result: Result) => void) => void;
+  startOperation: (variables: Variables, onSuccess?: (result: Result) => void) => void;
   reset: () => void;
   /** Null unless the operation is running. */
   progress: Progress | null;
@@ -33,7 +33,7 @@ export function useBackupOperation<Result, Variables = void>(
 
   usePreventRemove(isPending, () => {});
 
-  function start(variables: Variables, onSuccess?: (result: Result) => void): void {
+  function startOperation(variables: Variables, onSuccess?: (result: Result) => void): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     mutate(variables, {
@@ -44,5 +44,11 @@ export function useBackupOperation<Result, Variables = void>(
     });
   }
 
-  return { start, reset, progress: isPending ? progress : null, result: data ?? null, error };
+  return {
+    startOperation,
+    reset,
+    progress: isPending ? progress : null,
+    result: data ?? null,
+    error,
+  };
 }

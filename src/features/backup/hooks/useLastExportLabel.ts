@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '@/features/settings';
-import { useLanguage } from '@/shared/i18n';
-
-import { formatTimestampDate } from '../services/formatTimestampDate';
+import { formatTimestampDate, useLanguage } from '@/shared/i18n';
 
 /** Returns an empty string while the settings load. */
 export function useLastExportLabel(): string {

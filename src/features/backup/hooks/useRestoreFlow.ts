@@ -45,12 +45,12 @@ export function useRestoreFlow(): RestoreFlow {
 
   function chooseFile(): void {
     restoration.reset();
-    extraction.start();
+    extraction.startOperation();
   }
 
   return {
     chooseFile,
-    startRestore: restoration.start,
+    startRestore: restoration.startOperation,
     progress: extraction.progress ?? restoration.progress,
     error: extraction.error ?? restoration.error,
     backup: extraction.result,

@@ -15,11 +15,11 @@ import { exportBackup, shareBackup } from '../services/exportBackup';
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const countsQuery = useJournalCounts();
-  const { start, progress, error, result: backup } = useBackupOperation(exportBackup);
+  const { startOperation, progress, error, result: backup } = useBackupOperation(exportBackup);
   const sharing = useJournalMutation(shareBackup);
 
   function exportAndShare(): void {
-    start(undefined, sharing.mutate);
+    startOperation(undefined, sharing.mutate);
   }
 
   function renderPage(): ReactElement {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, useLanguage } from '@/shared/i18n';
-import { toCalendarDate } from '@/shared/utils/calendarDate';
+import { formatTimestampDate, useLanguage } from '@/shared/i18n';
 
 import type { BadgeStatus } from '../types';
 
@@ -21,7 +20,7 @@ export function useBadgeText(): (badge: BadgeStatus) => BadgeText {
 
   return function getBadgeText({ id, metric, threshold, progress, earnedAt }) {
     const textKey = id === 'first_record' ? 'firstRecord' : metric;
-    const date = earnedAt && formatDate(toCalendarDate(new Date(earnedAt)), language);
+    const date = earnedAt && formatTimestampDate(earnedAt, language);
     const counts = { progress, total: threshold };
     return {
       name: t(`badges.${textKey}.name`, { threshold }),

@@ -7,13 +7,17 @@ import {
 import { springTypePresetSchema } from '../schema';
 import type { SpringChart, SpringChartFormValues } from '../types';
 
-export const UNSET_CHART: Omit<SpringChart, 'recordId'> = {
+const UNSET_SCORES = {
   silkiness: null,
   skinFeel: null,
   stimulation: null,
   smell: null,
   colour: null,
   moisture: null,
+};
+
+export const UNSET_CHART: Omit<SpringChart, 'recordId'> = {
+  ...UNSET_SCORES,
   springType: null,
   ph: null,
   sourceTempC: null,
@@ -63,13 +67,5 @@ export function fromChartFormValues(
 
 /** Keeps the analysis values, which describe the spring, and drops the scores of one visit. */
 export function clearAxisScores(chart: SpringChart): SpringChart {
-  return {
-    ...chart,
-    silkiness: null,
-    skinFeel: null,
-    stimulation: null,
-    smell: null,
-    colour: null,
-    moisture: null,
-  };
+  return { ...chart, ...UNSET_SCORES };
 }
