@@ -38,7 +38,8 @@ export function createMemoryFileSystem(
   }
 
   function listDescendants(uris: Iterable<string>, directoryUri: string): string[] {
-    return [...uris].filter((uri) => uri.startsWith(`${directoryUri}/`));
+    const prefix = `${directoryUri}/`;
+    return [...uris].filter((uri) => uri.startsWith(prefix));
   }
 
   function removeDirectory(uri: string): void {

@@ -71,13 +71,13 @@ export function createApp(options: AppOptions): Hono {
   app.get(SEARCH_PATHS.near, (context) => {
     const { data: query, error } = nearQuerySchema.safeParse(context.req.query());
     if (error) return sendError(context, 400, formatIssues(error.issues));
-    return sendPlaces(context, placeIndex.searchNear(query), query);
+    return createPlacesResponse(placeIndex.searchNear(query), query);
   });
 
   app.get(SEARCH_PATHS.region, (context) => {
     const { data: query, error } = regionQuerySchema.safeParse(context.req.query());
     if (error) return sendError(context, 400, formatIssues(error.issues));
-    return sendPlaces(context, placeIndex.searchRegion(query));
+    return createPlacesResponse(placeIndex.searchRegion(query));
   });
 
   app.notFound((context) => sendError(context, 404, 'Unknown route'));
@@ -91,10 +91,13 @@ export function createApp(options: AppOptions): Hono {
   return app;
 }
 
-function sendPlaces(context: Context, places: StoredPlace[], origin?: Coordinate): Response {
-  return context.body(serializePlaces(places, origin), 200, {
-    'Content-Type': 'application/json; charset=utf-8',
-    'Cache-Control': `public, max-age=${SEARCH_CACHE_TTL_MS / 1000}`,
+/** Bypasses context.body(), which builds a Headers object for every response. */
+function createPlacesResponse(places: StoredPlace[], origin?: Coordinate): Response {
+  return new Response(serializePlaces(places, origin), {
+    headers: {
+      'Content-Type': 'application/json; charset=utf-8',
+      'Cache-Control': `public, max-age=${SEARCH_CACHE_TTL_MS / 1000}`,
+    },
   });
 }
 
