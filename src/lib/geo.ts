@@ -20,6 +20,13 @@ export interface GeoBounds {
   north: number;
 }
 
+export function containsCoordinate(
+  { west, south, east, north }: GeoBounds,
+  { lat, lng }: Coordinate,
+): boolean {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
 /** Leaves room for a marker at the edge. */
 const BOUNDS_MARGIN_FACTOR = 1.3;
 

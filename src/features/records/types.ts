@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import type { AppDependencies } from '@/lib/dependencies';
 import type { FacilityKind } from '@/lib/facilityKind';
+import type { GeoBounds } from '@/lib/geo';
 
 import type {
   bathSchema,
@@ -36,7 +37,7 @@ export interface RecordFilter {
   tattoo?: VisitRecord['tattoo'];
   prefectureCode?: number;
   facilityId?: string;
-  recordIds?: readonly string[];
+  bounds?: GeoBounds;
   hasPin?: true;
 }
 

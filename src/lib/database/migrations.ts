@@ -29,10 +29,11 @@ const INITIAL_SCHEMA = `
     tripMemo TEXT,
     innMemo TEXT
   ) STRICT;
-  -- The columns after sortKey let the filters and the statistics read the index alone.
+  -- The trailing columns let the filters, the statistics and the pins read an index alone.
   CREATE INDEX recordsBySortKey ON records (sortKey, kind, tattoo, searchName);
   CREATE INDEX recordsByPrefecture ON records (prefectureCode, sortKey);
   CREATE INDEX recordsByFacility ON records (facilityId, sortKey, rating, priceYen);
+  CREATE INDEX recordsByPosition ON records (lat, lng, kind, name);
   CREATE INDEX recordsByPlaceRef ON records (placeRef, sortKey) WHERE placeRef IS NOT NULL;
 
   CREATE TABLE springCharts (

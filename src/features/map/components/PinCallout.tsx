@@ -5,34 +5,39 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { RecordCard, RecordListSheet, useRecordSummaries } from '@/features/records';
+import { containsCoordinate, type GeoBounds } from '@/lib/geo';
 import { AppText, Button, IconButton, QueryContent } from '@/shared/components';
 import { createThemedStyles, FLOATING_SHADOW, radii, spacing } from '@/shared/theme';
 
-import type { RecordPin } from '../services/listPins';
+import { countRecords, type RecordPin } from '../services/listPins';
 
 const MAX_INLINE_VISITS = 5;
 
 interface PinCalloutProps {
+  /** Encloses the pressed marker's pins, and so any visit that is added there later. */
+  bounds: GeoBounds;
   pins: RecordPin[];
   onClose: () => void;
 }
 
 /** Lists the visits behind one marker, newest first. */
-export function PinCallout({ pins, onClose }: PinCalloutProps): ReactElement {
+export function PinCallout({ bounds, pins, onClose }: PinCalloutProps): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();
-  const filter = { recordIds: pins.map((pin) => pin.id) };
+  const filter = { bounds };
   const { query } = useRecordSummaries(filter);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const visitCount = countRecords(pins.filter((pin) => containsCoordinate(bounds, pin)));
+  if (visitCount === 0) return null;
 
   return (
     <View testID="pin-callout" style={styles.callout}>
       <View style={styles.header}>
         <AppText variant="label" color="textSecondary" style={styles.count}>
-          {t('common.visitCount', { count: pins.length })}
+          {t('common.visitCount', { count: visitCount })}
         </AppText>
-        {pins.length > MAX_INLINE_VISITS && (
+        {visitCount > MAX_INLINE_VISITS && (
           <Button
             variant="text"
             label={t('detail.allVisits')}
@@ -59,7 +64,7 @@ export function PinCallout({ pins, onClose }: PinCalloutProps): ReactElement {
       {isSheetOpen && (
         <RecordListSheet
           title={t('detail.allVisits')}
-          visitCount={pins.length}
+          visitCount={visitCount}
           filter={filter}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { MAX_OUTLINE_ZOOM, OutlineMap, useTileMap } from '@/features/prefectures';
 import { RecordListSheet } from '@/features/records';
 import type { MapMarker } from '@/lib/dependencies';
-import { getEnclosingBounds } from '@/lib/geo';
+import { type GeoBounds, getEnclosingBounds } from '@/lib/geo';
 import { Button, Notice } from '@/shared/components';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import { useColors } from '@/shared/theme';
@@ -20,15 +20,10 @@ import {
   MAX_CLUSTER_ZOOM,
   type PinCluster,
 } from '../services/createPinIndex';
-import type { RecordPin } from '../services/listPins';
+import { countRecords, type RecordPin } from '../services/listPins';
 
 const MIN_OPENING_SPAN_DEGREES = 0.3;
 const MIN_CLUSTER_SPAN_DEGREES = 0.003;
-
-/** The selection is kept by position, so that it includes a visit that is added there later. */
-function getPositionKey({ lat, lng }: RecordPin): string {
-  return `${lat},${lng}`;
-}
 
 export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
   const { t } = useTranslation();
@@ -42,14 +37,11 @@ export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
     getEnclosingBounds(pins, MIN_OPENING_SPAN_DEGREES),
   );
   const [visibleBounds, setVisibleBounds] = useState(cameraBounds);
-  const [selectedPositions, setSelectedPositions] = useState<ReadonlySet<string> | null>(null);
+  const [selectedBounds, setSelectedBounds] = useState<GeoBounds | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
 
   const pinIndex = useMemo(() => createPinIndex(pins), [pins]);
   const clusters = pinIndex.listClusters(visibleBounds, width);
-  const selectedPins = selectedPositions
-    ? pins.filter((pin) => selectedPositions.has(getPositionKey(pin)))
-    : [];
 
   function toMarker({ id, coordinate, recordCount, kind, name }: PinCluster): MapMarker {
     return {
@@ -69,10 +61,10 @@ export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
 
     const clusterPins = cluster.listPins();
     if (canSeparatePins(clusterPins, TileMap ? MAX_CLUSTER_ZOOM : MAX_OUTLINE_ZOOM)) {
-      setSelectedPositions(null);
+      setSelectedBounds(null);
       setCameraBounds(getEnclosingBounds(clusterPins, MIN_CLUSTER_SPAN_DEGREES));
     } else {
-      setSelectedPositions(new Set(clusterPins.map(getPositionKey)));
+      setSelectedBounds(getEnclosingBounds(clusterPins, 0));
     }
   }
 
@@ -98,14 +90,14 @@ export function PinMap({ pins }: { pins: RecordPin[] }): ReactElement {
           onTilesLoaded={handleTilesLoaded}
         />
         <MapButton icon={List} label={t('map.showList')} onPress={() => setIsListOpen(true)} />
-        {selectedPins.length > 0 && (
-          <PinCallout pins={selectedPins} onClose={() => setSelectedPositions(null)} />
+        {selectedBounds && (
+          <PinCallout bounds={selectedBounds} pins={pins} onClose={() => setSelectedBounds(null)} />
         )}
       </View>
       {isListOpen && (
         <RecordListSheet
           title={t('map.allPins')}
-          visitCount={pins.length}
+          visitCount={countRecords(pins)}
           filter={{ hasPin: true }}
           onClose={() => setIsListOpen(false)}
         />

@@ -3,8 +3,8 @@ import { assert, double, integer, property } from 'fast-check';
 import { createPinIndex } from './createPinIndex';
 
 const pins = Array.from({ length: 10_000 }, (_, index) => ({
-  id: String(index),
-  name: '湯',
+  name: String(index),
+  recordCount: 1,
   kind: 'onsen',
   lat: 31 + Math.floor(index / 100) * 0.12,
   lng: 130 + (index % 100) * 0.12,
@@ -33,9 +33,9 @@ test.each([
   ['Japan', { west: 125, east: 147, south: 25, north: 47 }],
   ['the antimeridian', { west: 120, east: -160, south: 0, north: 60 }],
 ])('the clusters in a view across %s hold every pin once', (_name, bounds) => {
-  const ids = pinIndex
+  const names = pinIndex
     .listClusters(bounds, 390)
-    .flatMap((cluster) => cluster.listPins().map((pin) => pin.id));
+    .flatMap((cluster) => cluster.listPins().map((pin) => pin.name));
 
-  expect(ids.sort()).toEqual(pins.map((pin) => pin.id).sort());
+  expect(names.sort()).toEqual(pins.map((pin) => pin.name).sort());
 });

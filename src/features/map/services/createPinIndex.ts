@@ -1,6 +1,5 @@
 import Supercluster, { type PointFeature } from 'supercluster';
 
-import type { FacilityKind } from '@/lib/facilityKind';
 import type { Coordinate, GeoBounds } from '@/lib/geo';
 
 import type { RecordPin } from './listPins';
@@ -12,19 +11,16 @@ const TILE_SIZE_POINTS = 256;
 /** Pins that still overlap at this zoom level, about 40 m apart, always share one marker. */
 export const MAX_CLUSTER_ZOOM = 17;
 
-export interface PinCluster {
+type PinSummary = Pick<RecordPin, 'recordCount' | 'kind' | 'name'>;
+
+export interface PinCluster extends PinSummary {
   /** Changes with the count and the kind. */
   id: string;
   coordinate: Coordinate;
-  recordCount: number;
-  /** Null when the records differ in it, as is `name`. */
-  kind: FacilityKind | null;
-  name: string | null;
   listPins: () => RecordPin[];
 }
 
-type SharedFields = Pick<PinCluster, 'kind' | 'name'>;
-type ZoomLevelIndex = Supercluster<RecordPin, SharedFields>;
+type ZoomLevelIndex = Supercluster<RecordPin, PinSummary>;
 
 interface PinIndex {
   /** Returns at most MAX_MARKER_COUNT clusters for a map that is `widthPoints` wide. */
@@ -72,15 +68,16 @@ function toFeature(pin: RecordPin): PointFeature<RecordPin> {
 }
 
 function clusterZoomLevel(features: PointFeature<RecordPin>[], zoom: number): ZoomLevelIndex {
-  return new Supercluster<RecordPin, SharedFields>({
+  return new Supercluster<RecordPin, PinSummary>({
     radius: CLUSTER_RADIUS_POINTS,
     extent: TILE_SIZE_POINTS,
     minZoom: zoom,
     maxZoom: zoom,
-    map: ({ kind, name }) => ({ kind, name }),
-    reduce: (shared, { kind, name }) => {
-      if (shared.kind !== kind) shared.kind = null;
-      if (shared.name !== name) shared.name = null;
+    map: ({ recordCount, kind, name }) => ({ recordCount, kind, name }),
+    reduce: (summary, { recordCount, kind, name }) => {
+      summary.recordCount += recordCount;
+      if (summary.kind !== kind) summary.kind = null;
+      if (summary.name !== name) summary.name = null;
     },
   }).load(features);
 }
@@ -90,16 +87,15 @@ function toPinCluster(
   { geometry, properties }: ReturnType<ZoomLevelIndex['getClusters']>[number],
 ): PinCluster {
   const [lng = 0, lat = 0] = geometry.coordinates;
-  const isCluster = 'cluster_id' in properties;
-  const recordCount = isCluster ? properties.point_count : 1;
+  const { recordCount, kind, name } = properties;
   return {
-    id: [lat, lng, recordCount, properties.kind].join(),
+    id: [lat, lng, recordCount, kind].join(),
     coordinate: { lat, lng },
     recordCount,
-    kind: properties.kind,
-    name: properties.name,
+    kind,
+    name,
     listPins: () =>
-      isCluster
+      'cluster_id' in properties
         ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
         : [properties],
   };

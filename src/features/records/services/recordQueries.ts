@@ -27,10 +27,10 @@ export function listRecords(
   addCondition('facilityId = ?', filter.facilityId);
   // instr, unlike LIKE, has no wildcard characters.
   addCondition('instr(searchName, ?) > 0', normalizeSearchText(filter.nameText ?? '') || null);
-  addCondition(
-    'id IN (SELECT value FROM json_each(?))',
-    filter.recordIds && JSON.stringify(filter.recordIds),
-  );
+  addCondition('lat >= ?', filter.bounds?.south);
+  addCondition('lat <= ?', filter.bounds?.north);
+  addCondition('lng >= ?', filter.bounds?.west);
+  addCondition('lng <= ?', filter.bounds?.east);
 
   return executor.selectRows(
     `SELECT id, kind, name, visitedAt, prefectureCode, rating, sortKey,
