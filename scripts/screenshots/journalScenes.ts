@@ -64,7 +64,7 @@ export async function captureEditor({
   await captureScreen('editor-invalid');
   await enterText(t('fields.name'), '竹瓦温泉');
   await pressControl(t('common.score', { score: 4 }), 'radio');
-  await chooseFiles(t('photos.sources.library'), PICTURE_PATHS);
+  await chooseFiles(t('photos.sources.library'), [...PICTURE_PATHS, __filename]);
   await pressControl(t('photos.position', { position: 2, total: 3 }));
   await pressControl(t('photos.themes.food'), 'radio');
   await pressControl(t('photos.favourite'), 'checkbox');
@@ -110,6 +110,9 @@ export async function captureMap({
   await captureScreen('pins');
   await pressControl('中乃湯');
   await captureScreen('pins-callout');
+  await pressControl(t('common.close'));
+  await pressControl(t('map.showList'));
+  await captureScreen('pins-list');
 }
 
 export async function captureAlbums({

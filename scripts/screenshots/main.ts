@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { i18n } from '@/shared/i18n';
 
 import { type PreviewBrowser, startPreviewBrowser } from '../startPreviewBrowser';
+import { captureDamagedJournal } from './captureDamagedJournal';
 import { createSceneDriver } from './createSceneDriver';
 import {
   captureAlbums,
@@ -42,6 +43,7 @@ const SCENES = [
   captureMore,
   captureGuides,
   captureBackup,
+  captureDamagedJournal,
 ];
 
 const REGULAR = { viewport: { width: 390, height: 844 }, colorScheme: 'light' } as const;
