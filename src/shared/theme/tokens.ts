@@ -42,7 +42,7 @@ export const darkColors: Colors = {
   sentoTint: '#233442',
   error: '#F5949B',
   rating: '#E9A862',
-  sea: '#141C26',
+  sea: '#102436',
   coastline: '#66758A',
   scrim: 'rgba(0, 0, 0, 0.6)',
   visitTier0: '#2C333D',
