@@ -42,6 +42,8 @@ function createAppProject(platform, testPatterns) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A single worker's heap would otherwise pass 2 GB.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createAppProject('ios', ['src', 'dev', 'test']),
     createAppProject('android', ['src/adapters', 'test/acceptance']),

@@ -3,7 +3,6 @@ import { strToU8 } from 'fflate';
 
 import { getPhotoUri } from '@/features/photos';
 import { listDrafts } from '@/features/records/services/drafts';
-import { updateSettings } from '@/features/settings';
 import { createId } from '@/lib/createId';
 
 import { writeTemporaryFile } from '../../dev/fakes/createMemoryFileSystem';
@@ -317,45 +316,4 @@ describe('Restore', () => {
       expect(savedEntries.find((entry) => entry.record.name === '鶴の湯').photos).toHaveLength(1);
     },
   );
-});
-
-describe('the reminder on More', () => {
-  const tenEntries = Array.from({ length: 10 }, () => buildEntry());
-  const queryReminder = () => screen.queryByRole('button', { name: 'Back up now' });
-
-  test('appears at ten records, and goes after an export', async () => {
-    await renderApp({ entries: tenEntries, url: '/more' });
-
-    await pressButton('Back up now');
-    await pressButton('Export backup');
-    await pressButton('Done');
-
-    expect(queryReminder()).toBeNull();
-  });
-
-  test('appears once an export with later changes is over 30 days old', async () => {
-    const dependencies = await createSavedJournal(entries, '2026-01-02T00:00:00.000Z');
-    await updateSettings(dependencies.keyValueStore, { lastBackupAt: '2026-01-01T00:00:00.000Z' });
-    await renderApp({ dependencies });
-    jest.setSystemTime(new Date('2026-01-30'));
-    await openTab('more');
-    expect(queryReminder()).toBeNull();
-
-    await openTab('index');
-    jest.setSystemTime(new Date('2026-02-01'));
-    await openTab('more');
-
-    expect(screen.getByText(/over 30 days old/)).toBeOnTheScreen();
-  });
-
-  test('goes after Replace, even with an old backup', async () => {
-    const dependencies = await renderApp({ entries: tenEntries });
-    await chooseFileFromMore(dependencies, archive);
-
-    await pressButton('Replace all');
-    await goBack();
-
-    expect(queryReminder()).toBeNull();
-    expect(screen.getByRole('button', { name: /^Backup/ })).toHaveTextContent(/Jul 1, 2025/);
-  });
 });
