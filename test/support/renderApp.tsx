@@ -49,6 +49,16 @@ export function pressButton(name, role = 'button') {
   return emitEvent(screen.getByRole(role, { name }), 'press');
 }
 
+/** Both presses arrive before the next render. */
+export async function pressButtonTwice(name) {
+  const { props } = screen.getByRole('button', { name });
+  act(() => {
+    props.onClick();
+    props.onClick();
+  });
+  await flushUpdates();
+}
+
 export function enterText(label, text) {
   return emitEvent(screen.getByLabelText(label), 'changeText', text);
 }
