@@ -15,6 +15,7 @@ import {
   goBack,
   openTab,
   pressButton,
+  pressButtonTwice,
   renderApp,
 } from '../support/renderApp';
 
@@ -82,6 +83,13 @@ test('a declined deletion keeps the record', async () => {
   await pressButton('Delete');
 
   expect(screen.getByRole('heading', { name: '竹瓦温泉' })).toBeOnTheScreen();
+});
+
+test('a double tap on Delete opens one dialog', async () => {
+  const { dialogService } = await openDetail(beppuEntry);
+  await pressButtonTwice('Delete');
+
+  expect(dialogService.requestConfirmation).toHaveBeenCalledTimes(1);
 });
 
 describe('Prefectures', () => {

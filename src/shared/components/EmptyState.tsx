@@ -2,8 +2,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
-import { AppText } from './AppText';
-import { type DrawingName, LineDrawing } from './LineDrawing';
+import { IllustratedHeading } from './IllustratedHeading';
+import type { DrawingName } from './LineDrawing';
 
 /** Below this height the drawing would push the message and its buttons out of view. */
 const MIN_HEIGHT_FOR_DRAWING = 400;
@@ -29,15 +29,12 @@ export function EmptyState({ drawing, title, message, children }: EmptyStateProp
       style={styles.fill}
       contentContainerStyle={styles.container}
     >
-      {hasRoomForDrawing && <LineDrawing name={drawing} />}
-      <AppText role="heading" variant="title" style={[styles.text, styles.title]}>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText color="textSecondary" style={styles.text}>
-          {message}
-        </AppText>
-      )}
+      <IllustratedHeading
+        drawing={hasRoomForDrawing ? drawing : null}
+        title={title}
+        message={message}
+        maxWidth={320}
+      />
       <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
@@ -52,7 +49,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
-  title: { marginTop: spacing.sm },
-  text: { maxWidth: 320, textAlign: 'center' },
   actions: { maxWidth: '100%', gap: spacing.sm, marginTop: spacing.md },
 });

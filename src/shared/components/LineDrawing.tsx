@@ -3,6 +3,13 @@ import { Circle, G, Path, Svg } from 'react-native-svg';
 
 import { useColors } from '../theme';
 
+/** A furoshiki, the cloth in which bathers carried their clothes. */
+const BUNDLE = {
+  shape:
+    'M74 52C58 56 43 62 40 72c-2 9-2 25 0 33 1 6 6 9 12 9h56c6 0 11-3 12-9 2-8 2-24 0-33-3-10-18-16-34-20zM76 47C72 34 61 27 47 29c1 14 12 23 27 22zM84 47c5-14 17-22 31-21-1 15-13 25-29 25zM73 47c0-5 14-5 14 0v6c0 6-14 6-14 0z',
+  detail: 'M74 56C68 66 56 75 39 79M86 56c6 10 18 19 35 23M71 46l-12-9M89 46l13-11',
+};
+
 /** Paths in a 160 × 140 box: `shape` is filled, `detail` is in ink, and `accent` is coloured. */
 const DRAWINGS = {
   bucket: {
@@ -38,6 +45,9 @@ const DRAWINGS = {
     detail: 'M54 52l26-26 26 26M77 23a3 3 0 1 0 6 0 3 3 0 1 0-6 0',
     accent: 'M80 66v20M79 97a1 1 0 1 0 2 0 1 1 0 1 0-2 0',
   },
+  bundleExport: { ...BUNDLE, accent: 'M80 102V78M70 87l10-10 10 10' },
+  bundleRestore: { ...BUNDLE, accent: 'M80 77v24M70 92l10 10 10-10' },
+  bundleFinished: { ...BUNDLE, accent: 'M67 90l9 9 18-19' },
 };
 
 export type DrawingName = keyof typeof DRAWINGS;

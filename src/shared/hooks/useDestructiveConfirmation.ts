@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ConfirmationRequest, useDependencies } from '@/lib/dependencies';
@@ -8,10 +9,18 @@ type DestructiveRequest = Pick<ConfirmationRequest, 'title' | 'message' | 'confi
 export function useDestructiveConfirmation(): (request: DestructiveRequest) => Promise<boolean> {
   const { t } = useTranslation();
   const { dialogService } = useDependencies();
-  return (request) =>
-    dialogService.requestConfirmation({
+  // A second tap can arrive before the dialog covers the button, and would queue a second dialog.
+  const isOpenRef = useRef(false);
+
+  return async (request) => {
+    if (isOpenRef.current) return false;
+    isOpenRef.current = true;
+    const isConfirmed = await dialogService.requestConfirmation({
       ...request,
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
+    isOpenRef.current = false;
+    return isConfirmed;
+  };
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, BottomBar, ScrollScreen } from '@/shared/components';
+import { BottomBar, type DrawingName, IllustratedHeading, ScrollScreen } from '@/shared/components';
 import { spacing } from '@/shared/theme';
 
 import type { Progress } from '../types';
@@ -11,7 +11,7 @@ import { OperationProgress } from './OperationProgress';
 const MIN_HEIGHT_FOR_DRAWING = 700;
 
 interface BackupPageProps {
-  drawing: ReactElement;
+  drawing: DrawingName;
   title: string;
   message?: string;
   /** The buttons of the bottom bar. */
@@ -42,15 +42,11 @@ export function BackupPage({
     <>
       <ScrollScreen>
         <View style={styles.header}>
-          {height / fontScale >= MIN_HEIGHT_FOR_DRAWING && drawing}
-          <AppText role="heading" variant="title" style={[styles.text, styles.title]}>
-            {title}
-          </AppText>
-          {message !== undefined && (
-            <AppText color="textSecondary" style={styles.text}>
-              {message}
-            </AppText>
-          )}
+          <IllustratedHeading
+            drawing={height / fontScale >= MIN_HEIGHT_FOR_DRAWING ? drawing : null}
+            title={title}
+            message={message}
+          />
         </View>
         <View style={styles.content}>{children}</View>
       </ScrollScreen>
@@ -60,8 +56,6 @@ export function BackupPage({
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.lg },
-  title: { marginTop: spacing.sm },
-  text: { textAlign: 'center' },
+  header: { paddingTop: spacing.lg },
   content: { gap: spacing.lg, marginTop: spacing.xl },
 });

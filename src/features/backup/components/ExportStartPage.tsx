@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, FactRow, Notice } from '@/shared/components';
 
 import { BackupPage } from './BackupPage';
-import { BundleDrawing } from './BundleDrawing';
 import { CountSummary } from './CountSummary';
 import { useLastExportLabel } from '../hooks/useLastExportLabel';
 import type { BackupCounts, Progress } from '../types';
@@ -44,7 +43,7 @@ export function ExportStartPage({
 
   return (
     <BackupPage
-      drawing={<BundleDrawing mark="export" />}
+      drawing="bundleExport"
       title={t('backup.export.title')}
       message={t('backup.export.message')}
       progress={progress}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, FactRow, Notice } from '@/shared/components';
 
 import { BackupPage } from './BackupPage';
-import { BundleDrawing } from './BundleDrawing';
 import { CountSummary } from './CountSummary';
 import { MissingPhotosNotice } from './MissingPhotosNotice';
 import { BYTES_PER_MEGABYTE } from '../services/limits';
@@ -33,7 +32,7 @@ export function ExportedPage({
 
   return (
     <BackupPage
-      drawing={<BundleDrawing mark="finished" />}
+      drawing="bundleFinished"
       title={t('backup.export.ready')}
       message={archiveName}
       actions={

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, LineDrawing, Notice } from '@/shared/components';
+import { AppText, Button, Notice } from '@/shared/components';
 
 import { BackupPage } from './BackupPage';
 import { BackupError } from '../services/BackupError';
@@ -27,7 +27,7 @@ export function FailurePage({ title, error, retryLabel, onRetry }: FailurePagePr
     error instanceof BackupError ? error : new BackupError('unexpected', error.message);
   return (
     <BackupPage
-      drawing={<LineDrawing name="alert" />}
+      drawing="alert"
       title={title}
       message={t('backup.journalUnchanged')}
       actions={<Button label={retryLabel} onPress={onRetry} />}

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,6 @@ import { formatTimestampDate, useLanguage } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 
 import { BackupPage } from './BackupPage';
-import { BundleDrawing } from './BundleDrawing';
 import { CountSummary } from './CountSummary';
 import { useJournalComparison } from '../hooks/backupQueryHooks';
 import type { JournalComparison } from '../services/backupQueries';
@@ -33,7 +32,7 @@ export function RestorePreviewPage({
 
   return (
     <BackupPage
-      drawing={<BundleDrawing mark="restore" />}
+      drawing="bundleRestore"
       title={t('backup.restore.backupDate', { date })}
       progress={progress}
       actions={<Button variant="text" label={t('common.cancel')} onPress={() => router.back()} />}
@@ -61,21 +60,16 @@ interface ModeChoicesProps {
 function ModeChoices({ comparison, isDisabled, onRestore }: ModeChoicesProps): ReactElement {
   const { t } = useTranslation();
   const requestConfirmation = useDestructiveConfirmation();
-  // A second tap can arrive before the dialog covers the button, and would queue a second dialog.
-  const isConfirmingRef = useRef(false);
   const { localRecordCount, lostRecordCount, newRecordCount } = comparison;
   const isJournalEmpty = localRecordCount === 0;
 
   async function requestReplace(): Promise<void> {
     if (isJournalEmpty) return onRestore('replace');
-    if (isConfirmingRef.current) return;
-    isConfirmingRef.current = true;
     const isConfirmed = await requestConfirmation({
       title: t('backup.restore.replace.confirmTitle', { count: localRecordCount }),
       message: t('backup.restore.replace.confirmMessage'),
       confirmLabel: t('backup.restore.replace.action'),
     });
-    isConfirmingRef.current = false;
     if (isConfirmed) onRestore('replace');
   }
 

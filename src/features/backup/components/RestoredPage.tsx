@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/shared/components';
 
 import { BackupPage } from './BackupPage';
-import { BundleDrawing } from './BundleDrawing';
 import { CountSummary } from './CountSummary';
 import type { RestoreResult } from '../types';
 
@@ -15,7 +14,7 @@ export function RestoredPage({ result }: { result: RestoreResult }): ReactElemen
   const { addedRecordCount, skippedRecordCount } = result;
   return (
     <BackupPage
-      drawing={<BundleDrawing mark="finished" />}
+      drawing="bundleFinished"
       title={t('backup.restore.finished')}
       actions={
         <Button label={t('backup.restore.showRecords')} onPress={() => router.dismissTo('/')} />

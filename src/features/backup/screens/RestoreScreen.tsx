@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/shared/components';
 
 import { BackupPage } from '../components/BackupPage';
-import { BundleDrawing } from '../components/BundleDrawing';
 import { FailurePage } from '../components/FailurePage';
 import { RestoredPage } from '../components/RestoredPage';
 import { RestorePreviewPage } from '../components/RestorePreviewPage';
@@ -38,7 +37,7 @@ export function RestoreScreen(): ReactElement {
     }
     return (
       <BackupPage
-        drawing={<BundleDrawing mark="restore" />}
+        drawing="bundleRestore"
         title={t('backup.restore.heading')}
         message={t('backup.restore.message')}
         progress={progress}
