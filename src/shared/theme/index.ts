@@ -1,2 +1,2 @@
 export * from './tokens';
-export { ColorSchemeOverride, createThemedStyles, useColors } from './useColors';
+export { ColorSchemeOverride, createThemedStyles, useColors, useIsDark } from './useColors';

@@ -6,7 +6,7 @@ import { type Colors, darkColors, lightColors } from './tokens';
 /** Fixes the colour scheme of a subtree, such as the photo viewer. Null follows the system. */
 export const ColorSchemeOverride = createContext<'light' | 'dark' | null>(null);
 
-function useIsDark(): boolean {
+export function useIsDark(): boolean {
   const systemScheme = useColorScheme();
   return (use(ColorSchemeOverride) ?? systemScheme) === 'dark';
 }

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AccessibilityInfo,
   BackHandler,
   Platform,
   ScrollView,
@@ -13,6 +12,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Touchable } from '@/shared/components';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { createThemedStyles, spacing } from '@/shared/theme';
 
 import { useBadgeText } from '../hooks/useBadgeText';
@@ -49,9 +49,7 @@ export function AnnouncementOverlay({ badges, onDismiss }: AnnouncementOverlayPr
   const message = `${title}: ${badges.map((badge) => getBadgeText(badge).name).join(', ')}`;
   const durationMs = badges.length * STAMP_INTERVAL_MS + DISMISS_TIMEOUT_MS;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   useEffect(() => {
     const timeoutId = setTimeout(() => dismissOverlay(), durationMs);

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { useIsDark } from '@/shared/theme';
 
 import type { BadgeId } from '../types';
 
@@ -17,5 +17,5 @@ const STAMP_COLORS: Record<BadgeId, { light: string; dark: string }> = {
 
 export function useStampColor(badgeId: BadgeId): string {
   const { light, dark } = STAMP_COLORS[badgeId];
-  return useColorScheme() === 'dark' ? dark : light;
+  return useIsDark() ? dark : light;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { FacilityKind } from '@/lib/facilityKind';
 import { AppText } from '@/shared/components';
-import { radii, spacing } from '@/shared/theme';
+import { radii, spacing, useIsDark } from '@/shared/theme';
 
 import type { GuideStep } from '../content/steps';
 import { SCENE_HEIGHT, SCENE_WIDTH } from '../illustrations/geometry';
@@ -24,7 +24,7 @@ export function GuideStepItem({
   stepCount,
 }: GuideStepItemProps): ReactElement {
   const { t } = useTranslation();
-  const isDarkScheme = useColorScheme() === 'dark';
+  const isDarkScheme = useIsDark();
   const title = t(`guides.steps.${step.id}.title`);
   return (
     <View style={styles.step}>

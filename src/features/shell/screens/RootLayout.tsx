@@ -2,13 +2,12 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { BadgeAnnouncement } from '@/features/badges';
 import { useApplyStoredLanguage } from '@/features/settings';
-import { typography, useColors } from '@/shared/theme';
+import { typography, useColors, useIsDark } from '@/shared/theme';
 
 import { StartupGate } from '../components/StartupGate';
 
@@ -30,7 +29,7 @@ function RootStack(): ReactElement {
   useApplyStoredLanguage();
   const { t } = useTranslation();
   const colors = useColors();
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = useIsDark() ? DarkTheme : DefaultTheme;
   const navigationColors = {
     primary: colors.textPrimary,
     background: colors.background,
